@@ -1,0 +1,24 @@
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import type { Dependencies } from './dependencies.js';
+import { createRouter } from './http/createRouter.js';
+import { ApiError } from './http/errors.js';
+import { handleError } from './http/handleError.js';
+import { routes } from './routes.js';
+
+export function createApp(dependencies: Dependencies): Express {
+  const app = express();
+  app.set('trust proxy', dependencies.config.TRUST_PROXY);
+  app.set('etag', false);
+  app.use(helmet());
+  app.use((_request, response, next) => {
+    response.set('Cache-Control', 'no-store');
+    next();
+  });
+  app.use(createRouter(routes, dependencies));
+  app.use(() => {
+    throw new ApiError('not_found', 'No route matches the method and path');
+  });
+  app.use(handleError);
+  return app;
+}

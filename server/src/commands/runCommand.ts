@@ -1,0 +1,22 @@
+import { once } from 'node:events';
+
+/** Runs the body of an entry point. A failure prints one line and exits with status 1. */
+export async function runCommand(command: () => Promise<void>): Promise<void> {
+  try {
+    await command();
+  } catch (error) {
+    console.error(describeError(error));
+    process.exit(1);
+  }
+}
+
+/** Returns the message of the innermost cause; Drizzle and Node wrap connection errors. */
+export function describeError(error: unknown): string {
+  if (error instanceof AggregateError) return describeError(error.errors[0]);
+  if (!(error instanceof Error)) return String(error);
+  return error.cause ? describeError(error.cause) : error.message;
+}
+
+export async function waitForStopSignal(): Promise<void> {
+  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+}

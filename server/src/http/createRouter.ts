@@ -1,0 +1,67 @@
+import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { Router, type Request, type Response } from 'express';
+import { authenticateSession, type Session } from '../auth/sessions.js';
+import type { Dependencies } from '../dependencies.js';
+import { assertEntitled } from '../entitlement/entitlements.js';
+import { createConcurrencyLimit } from './concurrencyLimit.js';
+import { parseBody, parseInput } from './parseRequest.js';
+import type { Route } from './route.js';
+
+/** Each request is authorized before its body is read. */
+export function createRouter(routes: Route[], dependencies: Dependencies): Router {
+  const router = Router();
+  const runRelayTask = createConcurrencyLimit(dependencies.config.MAX_CONCURRENT_RELAY_REQUESTS);
+
+  for (const route of routes) {
+    const expressPath = route.path.replace(/{(\w+)}/g, ':$1');
+    router[route.method](expressPath, async (request, response) => {
+      const signal = createDisconnectSignal(response);
+      const session = await authorizeRequest(route, request, dependencies);
+      const runHandler = async (): Promise<unknown> => {
+        const params = route.params ? parseInput(route.params, request.params) : {};
+        const query = route.query ? parseInput(route.query, request.query) : {};
+        const body = await parseBody(route, request, response);
+        const clientAddress = request.ip ?? '';
+        return route.handle({ params, query, body, session, clientAddress, signal }, dependencies);
+      };
+      try {
+        const output = await (route.isRelay ? runRelayTask(runHandler) : runHandler());
+        await sendOutput(route, output, response);
+      } finally {
+        // Discards a body that the handler did not read, so that the client can finish sending.
+        request.unpipe().resume();
+      }
+    });
+  }
+  return router;
+}
+
+function createDisconnectSignal(response: Response): AbortSignal {
+  const controller = new AbortController();
+  response.once('close', () => {
+    if (!response.writableEnded) controller.abort();
+  });
+  return controller.signal;
+}
+
+async function authorizeRequest(
+  route: Route,
+  request: Request,
+  dependencies: Dependencies,
+): Promise<Session | undefined> {
+  if (route.access === 'public') return undefined;
+  const session = await authenticateSession(dependencies, request.headers.authorization);
+  if (route.access === 'entitlement') await assertEntitled(dependencies, session.user.id);
+  return session;
+}
+
+async function sendOutput(route: Route, output: unknown, response: Response): Promise<void> {
+  if (!route.response) {
+    response.status(204).end();
+  } else if (output instanceof Readable) {
+    await pipeline(output, response.type('application/octet-stream'));
+  } else {
+    response.json(output);
+  }
+}

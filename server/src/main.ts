@@ -1,0 +1,14 @@
+import { createApp } from './app.js';
+import { runCommand, waitForStopSignal } from './commands/runCommand.js';
+import { parseProductionConfig } from './config.js';
+import { createDependencies } from './dependencies.js';
+import { startServer } from './server.js';
+
+await runCommand(async () => {
+  const config = parseProductionConfig(process.env);
+  const dependencies = createDependencies(config);
+  const server = await startServer(createApp(dependencies), dependencies);
+  console.log(`Longhand server listening on ${config.HOST}:${server.port}`);
+  await waitForStopSignal();
+  await server.stop();
+});

@@ -1,0 +1,107 @@
+import type { Readable } from 'node:stream';
+import type { PageRow } from '../database/schema.js';
+import type { Dependencies } from '../dependencies.js';
+import { ApiError } from '../http/errors.js';
+import {
+  assertBaseVersion,
+  getNextVersion,
+  writeChange,
+  type Change,
+} from '../sync/writeChange.js';
+import {
+  assertBelowDailyLimit,
+  assertNotDeleted,
+  assertUniqueContent,
+  findPage,
+  getPage,
+  savePage,
+} from './pageQueries.js';
+import type { UploadQuery } from './schemas.js';
+
+interface Upload {
+  userId: string;
+  pageId: string;
+  content: Readable;
+}
+
+interface BlobAttachment {
+  page: PageRow;
+  unreferencedKeys: (string | null)[];
+}
+
+/** Creates the page or replaces its image. Repeating an upload changes nothing. */
+export function uploadImage(
+  dependencies: Dependencies,
+  upload: Upload,
+  query: UploadQuery,
+): Promise<PageRow> {
+  return storeBlob(dependencies, upload, async (change, imageKey) => {
+    const storedPage = await findPage(change.transaction, upload.userId, upload.pageId);
+    if (!storedPage) {
+      const page = await createPage(change, upload.pageId, query, imageKey);
+      return { page, unreferencedKeys: [] };
+    }
+    assertNotDeleted(storedPage);
+    if (storedPage.contentHash === query.contentHash) {
+      return { page: storedPage, unreferencedKeys: [imageKey] };
+    }
+    const page = await replaceImage(change, storedPage, query, imageKey);
+    return { page, unreferencedKeys: [storedPage.imageKey, storedPage.thumbnailKey] };
+  });
+}
+
+export async function uploadThumbnail(dependencies: Dependencies, upload: Upload): Promise<void> {
+  await storeBlob(dependencies, upload, async (change, thumbnailKey) => {
+    const storedPage = await getPage(change.transaction, upload.userId, upload.pageId);
+    const page = await savePage(change, upload.pageId, { thumbnailKey });
+    return { page, unreferencedKeys: [storedPage.thumbnailKey] };
+  });
+}
+
+/** The blob is durable before `attachBlob` commits the row that refers to it. */
+async function storeBlob(
+  { database, blobStore }: Dependencies,
+  { userId, content }: Upload,
+  attachBlob: (change: Change, key: string) => Promise<BlobAttachment>,
+): Promise<PageRow> {
+  const key = await blobStore.writeBlob(userId, content);
+  try {
+    const attachment = await writeChange(database, userId, (change) => attachBlob(change, key));
+    await blobStore.deleteBlobs(attachment.unreferencedKeys);
+    return attachment.page;
+  } catch (error) {
+    // After any other error the transaction may have committed, so the blob has to stay.
+    if (error instanceof ApiError) await blobStore.deleteBlobs([key]);
+    throw error;
+  }
+}
+
+async function createPage(
+  change: Change,
+  pageId: string,
+  { entryDate, contentHash, sourceKind, createdAt }: UploadQuery,
+  imageKey: string,
+): Promise<PageRow> {
+  await assertUniqueContent(change, contentHash);
+  await assertBelowDailyLimit(change, entryDate);
+  return savePage(change, pageId, {
+    entryDate,
+    contentHash,
+    sourceKind,
+    createdAt: new Date(createdAt),
+    status: 'queued',
+    imageKey,
+  });
+}
+
+async function replaceImage(
+  change: Change,
+  page: PageRow,
+  { contentHash, baseVersion }: UploadQuery,
+  imageKey: string,
+): Promise<PageRow> {
+  assertBaseVersion(baseVersion, page.version);
+  await assertUniqueContent(change, contentHash);
+  const version = getNextVersion(change, page.version);
+  return savePage(change, page.id, { contentHash, imageKey, thumbnailKey: null, version });
+}

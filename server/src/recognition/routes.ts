@@ -1,0 +1,40 @@
+import { buffer } from 'node:stream/consumers';
+import { z } from 'zod';
+import { consumeRateLimit, type RateLimit } from '../http/rateLimit.js';
+import { bytesSchema, defineRoute } from '../http/route.js';
+import { languageListSchema } from '../http/schemas.js';
+import { MAX_IMAGE_BYTES } from '../limits.js';
+import { MODEL_ERROR_CODES } from '../model/modelClient.js';
+import { recognizePage } from './recognizePage.js';
+import { recognitionSchema } from './schemas.js';
+
+const RECOGNITION_LIMIT: RateLimit = {
+  name: 'recognition',
+  maxRequestCount: 500,
+  windowSeconds: 24 * 60 * 60,
+};
+
+export const recognitionRoutes = [
+  defineRoute({
+    method: 'post',
+    path: '/process',
+    summary: 'Transcribe a JPEG or PNG image; nothing is retained',
+    access: 'entitlement',
+    isRelay: true,
+    query: z.object({
+      languages: z
+        .string()
+        .describe('Comma-separated language tags')
+        .transform((list) => list.split(','))
+        .pipe(languageListSchema),
+    }),
+    body: bytesSchema,
+    maxBodyBytes: MAX_IMAGE_BYTES,
+    response: recognitionSchema,
+    errors: ['image_unreadable', 'rate_limited', ...MODEL_ERROR_CODES],
+    async handle({ session, query, body, signal }, dependencies) {
+      await consumeRateLimit(dependencies, RECOGNITION_LIMIT, session.user.id);
+      return recognizePage(dependencies.modelClient, await buffer(body), query.languages, signal);
+    },
+  }),
+];

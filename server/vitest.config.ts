@@ -1,0 +1,22 @@
+import { defineConfig } from 'vitest/config';
+
+const SAMPLE_TESTS = '{src,dev,scripts,test}/**/*.samples.test.ts';
+
+export default defineConfig({
+  test: {
+    maxWorkers: 2,
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'server',
+          include: ['{src,dev,scripts,test}/**/*.test.ts'],
+          exclude: [SAMPLE_TESTS],
+        },
+      },
+      { extends: true, test: { name: 'samples', include: [SAMPLE_TESTS] } },
+    ],
+  },
+});
