@@ -1,5 +1,5 @@
 import type { RecognitionReply } from '../../src/recognition/schemas.js';
-import type { DayReply } from '../../src/reflection/schemas.js';
+import type { DayReply } from '../../src/reflection/replySchemas.js';
 
 export const UNKNOWN_PAGE_REPLY: RecognitionReply = {
   text:

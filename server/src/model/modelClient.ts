@@ -5,6 +5,7 @@ import { ApiError, type ErrorCode } from '../http/errors.js';
 
 export const MODEL_ERROR_CODES: ErrorCode[] = [
   'model_refused',
+  'model_request_rejected',
   'model_reply_invalid',
   'model_unavailable',
   'model_timeout',

@@ -31,7 +31,7 @@ export const recognitionRoutes = [
     body: bytesSchema,
     maxBodyBytes: MAX_IMAGE_BYTES,
     response: recognitionSchema,
-    errors: ['image_unreadable', 'rate_limited', ...MODEL_ERROR_CODES],
+    errors: ['image_unreadable', 'page_text_too_long', 'rate_limited', ...MODEL_ERROR_CODES],
     async handle({ session, query, body, signal }, dependencies) {
       await consumeRateLimit(dependencies, RECOGNITION_LIMIT, session.user.id);
       return recognizePage(dependencies.modelClient, await buffer(body), query.languages, signal);

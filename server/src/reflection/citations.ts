@@ -1,4 +1,5 @@
-import type { Citation, DraftStatement, PageText, Statement } from './schemas.js';
+import type { DraftStatement } from './replySchemas.js';
+import type { Citation, PageText, Statement } from './schemas.js';
 
 const IGNORED_CHARACTERS = String.raw`\s\p{Quotation_Mark}`;
 

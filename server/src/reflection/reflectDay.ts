@@ -2,7 +2,8 @@ import { ApiError } from '../http/errors.js';
 import type { ModelClient } from '../model/modelClient.js';
 import { verifyStatements } from './citations.js';
 import { buildDayPrompt } from './dayPrompt.js';
-import { dayReplySchema, type DayReflection, type DayRequest } from './schemas.js';
+import { dayReplySchema } from './replySchemas.js';
+import type { DayReflection, DayRequest } from './schemas.js';
 
 const MAX_ATTEMPT_COUNT = 2;
 const MAX_REPLY_TOKENS = 2048;
