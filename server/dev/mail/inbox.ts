@@ -10,6 +10,8 @@ export interface ReceivedMail {
   html: string;
   /** The token of the sign-in link in `text`. */
   token: string | undefined;
+  /** The sign-in code in `text`, without its space. */
+  code: string | undefined;
 }
 
 export interface Inbox {
@@ -30,7 +32,8 @@ export async function startInbox(): Promise<Inbox> {
       simpleParser(stream).then(({ subject = '', text = '', html }) => {
         const to = session.envelope.rcptTo[0]?.address ?? '';
         const token = /#token=([\w-]+)/.exec(text)?.[1];
-        mails.unshift({ to, subject, text, html: html || '', token });
+        const code = /^[A-Z\d]{4} [A-Z\d]{4}$/m.exec(text)?.[0].replace(' ', '');
+        mails.unshift({ to, subject, text, html: html || '', token, code });
         callback();
       }, callback);
     },

@@ -6,6 +6,7 @@ export interface Mail {
   to: string;
   subject: string;
   text: string;
+  html: string;
 }
 
 export interface Mailer {
@@ -14,7 +15,16 @@ export interface Mailer {
 }
 
 export function createMailer(config: Config): Mailer {
-  const transport = createTransport(config.SMTP_URL, { from: config.MAIL_FROM });
+  const transport = createTransport(
+    {
+      url: config.SMTP_URL,
+      connectionTimeout: config.SMTP_TIMEOUT_MS,
+      greetingTimeout: config.SMTP_TIMEOUT_MS,
+      socketTimeout: config.SMTP_TIMEOUT_MS,
+    },
+    // RFC 3834: the header stops out-of-office replies, which could quote the link.
+    { from: config.MAIL_FROM, headers: { 'Auto-Submitted': 'auto-generated' } },
+  );
   return {
     async sendMail(mail) {
       await transport.sendMail(mail).catch(() => {

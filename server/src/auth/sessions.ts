@@ -1,9 +1,13 @@
-import { eq } from 'drizzle-orm';
-import type { Transaction } from '../database/client.js';
+import { and, eq, ne, sql } from 'drizzle-orm';
+import type { Database, Transaction } from '../database/client.js';
 import { sessions, users, type UserRow } from '../database/schema.js';
 import type { Dependencies } from '../dependencies.js';
 import { ApiError } from '../http/errors.js';
 import { generateToken, hashToken } from './tokens.js';
+
+const HOUR_MS = 60 * 60 * 1000;
+const IDLE_TIMEOUT_MS = 90 * 24 * HOUR_MS;
+const LAST_USED_UPDATE_INTERVAL_MS = HOUR_MS;
 
 export interface Session {
   tokenHash: string;
@@ -13,6 +17,17 @@ export interface Session {
 export interface NewSession {
   sessionToken: string;
   user: UserRow;
+}
+
+interface SessionQuery {
+  execute(values: { tokenHash: string }): Promise<{ lastUsedAt: Date; user: UserRow }[]>;
+}
+
+const sessionQueryByDatabase = new WeakMap<Database, SessionQuery>();
+
+/** A session whose `lastUsedAt` is at or before the returned time has ended. */
+export function getIdleCutoff(currentTime: Date): Date {
+  return new Date(currentTime.getTime() - IDLE_TIMEOUT_MS);
 }
 
 /** Creates a session for the verified address `email`, and its account if there is none. */
@@ -35,18 +50,52 @@ export async function createSession(
   return { sessionToken, user };
 }
 
+/** Runs one prepared read; it writes `lastUsedAt` at most once an hour per session. */
 export async function authenticateSession(
-  { database }: Dependencies,
+  { database, getCurrentTime }: Dependencies,
   authorizationHeader: string | undefined,
 ): Promise<Session> {
   const sessionToken = authorizationHeader?.match(/^Bearer (\S+)$/i)?.[1];
   if (!sessionToken) throw new ApiError('unauthorized', 'A bearer token is required');
 
-  const [session] = await database
-    .select({ tokenHash: sessions.tokenHash, user: users })
+  const tokenHash = hashToken(sessionToken);
+  const currentTime = getCurrentTime();
+  const [row] = await getSessionQuery(database).execute({ tokenHash });
+  if (!row || row.lastUsedAt <= getIdleCutoff(currentTime)) {
+    throw new ApiError('unauthorized', 'The session has ended');
+  }
+  if (currentTime.getTime() - row.lastUsedAt.getTime() >= LAST_USED_UPDATE_INTERVAL_MS) {
+    await database
+      .update(sessions)
+      .set({ lastUsedAt: currentTime })
+      .where(eq(sessions.tokenHash, tokenHash));
+  }
+  return { tokenHash, user: row.user };
+}
+
+export async function endSession(database: Database, { tokenHash }: Session): Promise<void> {
+  await database.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
+}
+
+export async function endOtherSessions(
+  database: Database,
+  { tokenHash, user }: Session,
+): Promise<void> {
+  await database
+    .delete(sessions)
+    .where(and(eq(sessions.userId, user.id), ne(sessions.tokenHash, tokenHash)));
+}
+
+function getSessionQuery(database: Database): SessionQuery {
+  const cachedQuery = sessionQueryByDatabase.get(database);
+  if (cachedQuery) return cachedQuery;
+
+  const query = database
+    .select({ lastUsedAt: sessions.lastUsedAt, user: users })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.tokenHash, hashToken(sessionToken)));
-  if (!session) throw new ApiError('unauthorized', 'The session has ended');
-  return session;
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('select_session');
+  sessionQueryByDatabase.set(database, query);
+  return query;
 }

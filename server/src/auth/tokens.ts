@@ -1,4 +1,5 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { createHash, createHmac, randomBytes } from 'node:crypto';
+import type { Config } from '../config.js';
 
 const TOKEN_BYTES = 32;
 
@@ -8,4 +9,9 @@ export function generateToken(): string {
 
 export function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('hex');
+}
+
+/** For a `value` with so little entropy that an unkeyed hash could be reversed by enumeration. */
+export function hashWithServerSecret(config: Config, value: string): string {
+  return createHmac('sha256', config.SERVER_SECRET).update(value).digest('hex');
 }

@@ -1,0 +1,15 @@
+import { lte } from 'drizzle-orm';
+import { rateLimits, sessions, signInRequests } from '../database/schema.js';
+import type { Dependencies } from '../dependencies.js';
+import { getIdleCutoff } from './sessions.js';
+
+/** Reads already ignore these rows; deleting them removes addresses and bounds the tables. */
+export async function deleteExpiredAuthRows({
+  database,
+  getCurrentTime,
+}: Pick<Dependencies, 'database' | 'getCurrentTime'>): Promise<void> {
+  const currentTime = getCurrentTime();
+  await database.delete(signInRequests).where(lte(signInRequests.expiresAt, currentTime));
+  await database.delete(sessions).where(lte(sessions.lastUsedAt, getIdleCutoff(currentTime)));
+  await database.delete(rateLimits).where(lte(rateLimits.expire, currentTime.getTime()));
+}
