@@ -15,3 +15,11 @@ export const MAX_PAGE_TEXT_LENGTH = 12_000;
 export const MAX_CIPHERTEXT_LENGTH = 512 * 1024;
 export const MAX_LANGUAGE_COUNT = 10;
 export const CHANGE_BATCH_SIZE = 100;
+
+export const HEADERS_TIMEOUT_MS = 30_000;
+/** For receiving a whole request: `MAX_IMAGE_BYTES` arrives in time at 140 kbit/s. */
+export const REQUEST_TIMEOUT_MS = 20 * 60_000;
+/** Above the 60 seconds for which common reverse proxies reuse an idle connection. */
+export const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+/** Below the 30 seconds after which common process supervisors send SIGKILL. */
+export const DRAIN_TIMEOUT_MS = 25_000;

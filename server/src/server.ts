@@ -1,7 +1,6 @@
-import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
+import type { RequestListener } from 'node:http';
 import { closeDependencies, type Dependencies } from './dependencies.js';
-import { listenOnPort } from './http/listen.js';
+import { startHttpServer } from './http/httpServer.js';
 
 export interface RunningServer {
   port: number;
@@ -13,12 +12,11 @@ export async function startServer(
   app: RequestListener,
   dependencies: Dependencies,
 ): Promise<RunningServer> {
-  const server = createServer(app);
-  const port = await listenOnPort(server, dependencies.config.PORT, dependencies.config.HOST);
+  const httpServer = await startHttpServer(app, dependencies.config.PORT, dependencies.config.HOST);
   return {
-    port,
+    port: httpServer.port,
     async stop() {
-      await once(server.close(), 'close');
+      await httpServer.drain();
       await closeDependencies(dependencies);
     },
   };

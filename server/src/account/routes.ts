@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { users } from '../database/schema.js';
 import { ApiError } from '../http/errors.js';
 import { defineRoute } from '../http/route.js';
+import { deleteAccount } from './deleteAccount.js';
 import { keyCheckSchema, serializeUser, settingsSchema, userSchema } from './schemas.js';
 
 export const accountRoutes = [
@@ -28,6 +29,14 @@ export const accountRoutes = [
       }
       return serializeUser({ ...user, ...body });
     },
+  }),
+
+  defineRoute({
+    method: 'delete',
+    path: '/account',
+    summary: 'Delete the user with every page, record and session',
+    access: 'session',
+    handle: ({ session }, dependencies) => deleteAccount(dependencies, session.user),
   }),
 
   defineRoute({

@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { ApiError } from '../http/errors.js';
 import { bytesSchema, defineRoute, type Route } from '../http/route.js';
 import { MAX_ENCRYPTED_IMAGE_BYTES, MAX_THUMBNAIL_BYTES } from '../limits.js';
 import { changeListShape, cursorQuerySchema, listChanges } from '../sync/listChanges.js';
 import { deletePage } from './deletePage.js';
-import { getPage, listChangedPages } from './pageQueries.js';
+import { downloadBlob, type BlobVariant } from './downloadBlob.js';
+import { listChangedPages } from './pageQueries.js';
 import {
   pageParamsSchema,
   pageSchema,
@@ -17,7 +17,7 @@ import {
 import { updatePage } from './updatePage.js';
 import { uploadImage, uploadThumbnail } from './uploadPage.js';
 
-function defineDownloadRoute(variant: 'image' | 'thumbnail'): Route {
+function defineDownloadRoute(variant: BlobVariant): Route {
   return defineRoute({
     method: 'get',
     path: `/pages/{id}/${variant}`,
@@ -26,12 +26,8 @@ function defineDownloadRoute(variant: 'image' | 'thumbnail'): Route {
     params: pageParamsSchema,
     response: bytesSchema,
     errors: ['not_found', 'page_deleted'],
-    async handle({ session, params }, { database, blobStore }) {
-      const page = await getPage(database, session.user.id, params.id);
-      const key = page[`${variant}Key`];
-      if (!key) throw new ApiError('not_found', `Page ${params.id} has no ${variant}`);
-      return blobStore.readBlob(key);
-    },
+    handle: ({ session, params }, dependencies) =>
+      downloadBlob(dependencies, session.user.id, params.id, variant),
   });
 }
 

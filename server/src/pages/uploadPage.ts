@@ -29,7 +29,10 @@ interface BlobAttachment {
   unreferencedKeys: (string | null)[];
 }
 
-/** Creates the page or replaces its image. Repeating an upload changes nothing. */
+/**
+ * Creates the page or replaces its image. Repeating an upload changes nothing, unless the stored
+ * blob is missing after a backup restore: then the page refers to the new blob.
+ */
 export function uploadImage(
   dependencies: Dependencies,
   upload: Upload,
@@ -43,7 +46,10 @@ export function uploadImage(
     }
     assertNotDeleted(storedPage);
     if (storedPage.contentHash === query.contentHash) {
-      return { page: storedPage, unreferencedKeys: [imageKey] };
+      if (storedPage.imageKey && (await dependencies.blobStore.hasBlob(storedPage.imageKey))) {
+        return { page: storedPage, unreferencedKeys: [imageKey] };
+      }
+      return { page: await savePage(change, upload.pageId, { imageKey }), unreferencedKeys: [] };
     }
     const page = await replaceImage(change, storedPage, query, imageKey);
     return { page, unreferencedKeys: [storedPage.imageKey, storedPage.thumbnailKey] };
@@ -71,7 +77,10 @@ async function storeBlob(
     return attachment.page;
   } catch (error) {
     // After any other error the transaction may have committed, so the blob has to stay.
-    if (error instanceof ApiError) await blobStore.deleteBlobs([key]);
+    if (error instanceof ApiError) {
+      const isAccountDeleted = error.code === 'unauthorized';
+      await (isAccountDeleted ? blobStore.deleteUserBlobs(userId) : blobStore.deleteBlobs([key]));
+    }
     throw error;
   }
 }

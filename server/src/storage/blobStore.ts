@@ -1,40 +1,48 @@
 import { randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { mkdir, open, rm } from 'node:fs/promises';
-import { join } from 'node:path';
+import { mkdir, open, rm, stat, type FileHandle } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
+import { ignoreMissingFile } from './files.js';
 
 /** Immutable files, keyed `<userId>/<random id>`. */
 export interface BlobStore {
   /** Streams `content` to a new key, and resolves with the key once the blob is durable. */
   writeBlob(userId: string, content: Readable): Promise<string>;
-  readBlob(key: string): Promise<Readable>;
+  /** Resolves with `undefined` when the blob is missing, as it can be after a backup restore. */
+  readBlob(key: string): Promise<Readable | undefined>;
+  hasBlob(key: string): Promise<boolean>;
   deleteBlobs(keys: (string | null | undefined)[]): Promise<void>;
+  deleteUserBlobs(userId: string): Promise<void>;
 }
 
 export function createBlobStore(rootDirectory: string): BlobStore {
   return {
     async writeBlob(userId, content) {
-      const userDirectory = join(rootDirectory, userId);
-      const createdDirectory = await mkdir(userDirectory, { recursive: true });
-      if (createdDirectory) await syncDirectory(rootDirectory);
-
       const key = `${userId}/${randomUUID()}`;
       const path = join(rootDirectory, key);
+      // The handle stays valid if `deleteUserBlobs` removes the directory during the upload.
+      const userDirectory = await openOrCreateDirectory(dirname(path));
       try {
         await pipeline(content, createWriteStream(path, { flags: 'wx', flush: true }));
+        await userDirectory.sync();
+        return key;
       } catch (error) {
         await rm(path, { force: true });
         throw error;
+      } finally {
+        await userDirectory.close();
       }
-      await syncDirectory(userDirectory);
-      return key;
     },
 
     async readBlob(key) {
-      const file = await open(join(rootDirectory, key));
-      return file.createReadStream();
+      const file = await open(join(rootDirectory, key)).catch(ignoreMissingFile);
+      return file?.createReadStream();
+    },
+
+    async hasBlob(key) {
+      return (await stat(join(rootDirectory, key)).catch(ignoreMissingFile)) !== undefined;
     },
 
     async deleteBlobs(keys) {
@@ -42,14 +50,20 @@ export function createBlobStore(rootDirectory: string): BlobStore {
         if (key) await rm(join(rootDirectory, key), { force: true });
       }
     },
+
+    async deleteUserBlobs(userId) {
+      // A concurrent upload can add a file, which fails an attempt with ENOTEMPTY.
+      await rm(join(rootDirectory, userId), { recursive: true, force: true, maxRetries: 3 });
+    },
   };
 }
 
-async function syncDirectory(directory: string): Promise<void> {
-  const handle = await open(directory);
-  try {
-    await handle.sync();
-  } finally {
-    await handle.close();
-  }
+async function openOrCreateDirectory(path: string): Promise<FileHandle> {
+  const existingDirectory = await open(path).catch(ignoreMissingFile);
+  if (existingDirectory) return existingDirectory;
+
+  await mkdir(path, { recursive: true });
+  const parentDirectory = await open(dirname(path));
+  await parentDirectory.sync().finally(() => parentDirectory.close());
+  return open(path);
 }

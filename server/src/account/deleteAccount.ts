@@ -1,0 +1,35 @@
+import { eq } from 'drizzle-orm';
+import { pendingBlobDeletions, signInRequests, users, type UserRow } from '../database/schema.js';
+import type { Dependencies } from '../dependencies.js';
+
+/**
+ * Deletes the user's rows, then the blobs. The transaction records that blobs remain, so that
+ * `finishAccountDeletions` removes them if this process ends in between.
+ */
+export async function deleteAccount(dependencies: Dependencies, user: UserRow): Promise<void> {
+  await dependencies.database.transaction(async (transaction) => {
+    // Sign-in locks these two tables in the same order, which prevents a deadlock.
+    await transaction.delete(signInRequests).where(eq(signInRequests.email, user.email));
+    await transaction.delete(users).where(eq(users.id, user.id));
+    await transaction
+      .insert(pendingBlobDeletions)
+      .values({ userId: user.id })
+      .onConflictDoNothing();
+  });
+  // The account no longer exists, so the request has succeeded; maintenance retries a failure.
+  await deleteAccountBlobs(dependencies, user.id).catch(() => undefined);
+}
+
+/** An account whose blobs cannot be removed stays pending, and does not block the others. */
+export async function finishAccountDeletions(dependencies: Dependencies): Promise<void> {
+  const deletions = await dependencies.database.select().from(pendingBlobDeletions);
+  await Promise.allSettled(deletions.map(({ userId }) => deleteAccountBlobs(dependencies, userId)));
+}
+
+async function deleteAccountBlobs(
+  { database, blobStore }: Dependencies,
+  userId: string,
+): Promise<void> {
+  await blobStore.deleteUserBlobs(userId);
+  await database.delete(pendingBlobDeletions).where(eq(pendingBlobDeletions.userId, userId));
+}
