@@ -15,6 +15,7 @@ export const MAX_PAGE_TEXT_LENGTH = 12_000;
 export const MAX_CIPHERTEXT_LENGTH = 512 * 1024;
 export const MAX_LANGUAGE_COUNT = 10;
 export const CHANGE_BATCH_SIZE = 100;
+export const UNREFERENCED_BLOB_RETENTION_MS = 30 * 24 * 60 * 60_000;
 
 export const HEADERS_TIMEOUT_MS = 30_000;
 /** For receiving a whole request: `MAX_IMAGE_BYTES` arrives in time at 140 kbit/s. */

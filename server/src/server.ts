@@ -1,8 +1,11 @@
 import type { RequestListener } from 'node:http';
+import { describeError } from './commands/runCommand.js';
 import { closeDependencies, type Dependencies } from './dependencies.js';
+import { assertReadyToStart } from './health/assertReadyToStart.js';
 import { startHttpServer } from './http/httpServer.js';
+import { startMaintenance } from './maintenance/startMaintenance.js';
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   /** Waits for the requests in flight, then closes the dependencies. */
   stop: () => Promise<void>;
@@ -12,11 +15,16 @@ export async function startServer(
   app: RequestListener,
   dependencies: Dependencies,
 ): Promise<RunningServer> {
-  const httpServer = await startHttpServer(app, dependencies.config.PORT, dependencies.config.HOST);
+  const { PORT, HOST } = dependencies.config;
+  await assertReadyToStart(dependencies);
+  const httpServer = await startHttpServer(app, PORT, HOST).catch((error: unknown) => {
+    throw new Error(`Cannot listen on HOST and PORT (${describeError(error)})`);
+  });
+  const maintenance = startMaintenance(dependencies);
   return {
     port: httpServer.port,
     async stop() {
-      await httpServer.drain();
+      await Promise.all([httpServer.drain(), maintenance.stop()]);
       await closeDependencies(dependencies);
     },
   };

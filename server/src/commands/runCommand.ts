@@ -1,5 +1,3 @@
-import { once } from 'node:events';
-
 /** Runs the body of an entry point. A failure prints one line and exits with status 1. */
 export async function runCommand(command: () => Promise<void>): Promise<void> {
   try {
@@ -17,6 +15,7 @@ export function describeError(error: unknown): string {
   return error.cause ? describeError(error.cause) : error.message;
 }
 
+/** A repeated SIGTERM is ignored: a supervisor and a parent `npm` process can each send one. */
 export async function waitForStopSignal(): Promise<void> {
-  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  await new Promise((resolve) => process.on('SIGTERM', resolve).once('SIGINT', resolve));
 }

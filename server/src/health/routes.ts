@@ -1,5 +1,4 @@
 import { sql } from 'drizzle-orm';
-import { ApiError } from '../http/errors.js';
 import { defineRoute } from '../http/route.js';
 
 export const healthRoutes = [
@@ -8,11 +7,8 @@ export const healthRoutes = [
     path: '/health',
     summary: 'Check that the server and its database answer',
     access: 'public',
-    errors: ['database_unavailable'],
     async handle(_request, { database }) {
-      await database.execute(sql`select 1`).catch(() => {
-        throw new ApiError('database_unavailable', 'The database did not answer');
-      });
+      await database.execute(sql`select 1`);
     },
   }),
 ];

@@ -1,4 +1,5 @@
 import type { NextFunction, Request, Response } from 'express';
+import { isConnectionError } from '../database/connectionErrors.js';
 import { MAX_JSON_BODY_BYTES } from '../limits.js';
 import { ApiError, STATUS_BY_ERROR_CODE } from './errors.js';
 
@@ -28,6 +29,9 @@ function convertToApiError(error: unknown): ApiError {
   }
   if (status === 400 || status === 415) {
     return new ApiError('invalid_request', 'The URL or the JSON body is malformed');
+  }
+  if (isConnectionError(error)) {
+    return new ApiError('database_unavailable', 'The database did not answer');
   }
   return new ApiError('internal_error', 'The request failed');
 }

@@ -40,7 +40,7 @@ function describeContent(schema: z.ZodType): ZodContentObject {
 }
 
 function listErrorCodes(route: Route): ErrorCode[] {
-  const codes: ErrorCode[] = [...(route.errors ?? []), 'internal_error'];
+  const codes: ErrorCode[] = [...(route.errors ?? []), 'internal_error', 'database_unavailable'];
   if (route.params || route.query || route.body) codes.push('invalid_request');
   if (route.body) codes.push('body_too_large');
   if (route.body === bytesSchema) codes.push('unsupported_media_type');

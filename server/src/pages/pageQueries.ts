@@ -43,6 +43,17 @@ export function listChangedPages(
     .limit(limit);
 }
 
+export async function listReferencedBlobKeys(
+  database: Database,
+  userId: string,
+): Promise<Set<string | null>> {
+  const rows = await database
+    .select({ imageKey: pages.imageKey, thumbnailKey: pages.thumbnailKey })
+    .from(pages)
+    .where(eq(pages.userId, userId));
+  return new Set(rows.flatMap(({ imageKey, thumbnailKey }) => [imageKey, thumbnailKey]));
+}
+
 /** Inserts or updates the page, and stamps it with the change number. */
 export async function savePage(
   { transaction, userId, changeNumber }: Change,

@@ -4,10 +4,11 @@ import { mkdir, open, rm, stat, type FileHandle } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
+import { createBlobInventory, type BlobInventory } from './blobInventory.js';
 import { ignoreMissingFile } from './files.js';
 
 /** Immutable files, keyed `<userId>/<random id>`. */
-export interface BlobStore {
+export interface BlobStore extends BlobInventory {
   /** Streams `content` to a new key, and resolves with the key once the blob is durable. */
   writeBlob(userId: string, content: Readable): Promise<string>;
   /** Resolves with `undefined` when the blob is missing, as it can be after a backup restore. */
@@ -19,6 +20,8 @@ export interface BlobStore {
 
 export function createBlobStore(rootDirectory: string): BlobStore {
   return {
+    ...createBlobInventory(rootDirectory),
+
     async writeBlob(userId, content) {
       const key = `${userId}/${randomUUID()}`;
       const path = join(rootDirectory, key);

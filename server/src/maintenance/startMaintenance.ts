@@ -1,0 +1,22 @@
+import { finishAccountDeletions } from '../account/deleteAccount.js';
+import { deleteExpiredAuthRows } from '../auth/expiredRows.js';
+import type { Dependencies } from '../dependencies.js';
+import { repeatTask, type RepeatedTask } from './repeatTask.js';
+import { sweepBlobs } from './sweepBlobs.js';
+
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
+
+/** Every task is idempotent, so several instances run them without coordination. */
+export function startMaintenance(dependencies: Dependencies): RepeatedTask {
+  const tasks = [
+    repeatTask(() => finishAccountDeletions(dependencies), MINUTE_MS),
+    repeatTask(() => deleteExpiredAuthRows(dependencies), HOUR_MS),
+    repeatTask((signal) => sweepBlobs(dependencies, signal), 24 * HOUR_MS),
+  ];
+  return {
+    async stop() {
+      await Promise.all(tasks.map((task) => task.stop()));
+    },
+  };
+}
