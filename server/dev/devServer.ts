@@ -35,7 +35,7 @@ export async function startDevServer(settings: NodeJS.ProcessEnv): Promise<DevSe
     ...settings,
   });
   await prepareDatabase(config.DATABASE_URL);
-  const dependencies = createDependencies(config);
+  const dependencies = createDependencies(config, new URL('./workerLoader.js', import.meta.url));
 
   const app = express();
   // The browser preview is served from another port of this computer.

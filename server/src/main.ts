@@ -6,7 +6,8 @@ import { startServer } from './server.js';
 
 await runCommand(async () => {
   const config = parseProductionConfig(process.env);
-  const dependencies = createDependencies(config);
+  const workerUrl = new URL('./rendering/worker.js', import.meta.url);
+  const dependencies = createDependencies(config, workerUrl);
   const server = await startServer(createApp(dependencies), dependencies);
   console.log(`Longhand server listening on ${config.HOST}:${server.port}`);
   await waitForStopSignal();

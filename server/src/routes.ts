@@ -4,6 +4,7 @@ import { entitlementRoutes } from './entitlement/routes.js';
 import { healthRoutes } from './health/routes.js';
 import type { Route } from './http/route.js';
 import { pageRoutes } from './pages/routes.js';
+import { pdfRoutes } from './pdf/routes.js';
 import { recognitionRoutes } from './recognition/routes.js';
 import { recordRoutes } from './records/routes.js';
 import { reflectionRoutes } from './reflection/routes.js';
@@ -17,4 +18,5 @@ export const routes: Route[] = [
   ...recordRoutes,
   ...recognitionRoutes,
   ...reflectionRoutes,
+  ...pdfRoutes,
 ];
