@@ -4,7 +4,8 @@ import type { Dependencies } from '../dependencies.js';
 import { ApiError } from '../http/errors.js';
 import type { Entitlement, Plan } from './schemas.js';
 
-const TRIAL_DURATION_MS = 14 * 24 * 60 * 60 * 1000;
+const DAY_MS = 24 * 60 * 60 * 1000;
+const TRIAL_DURATION_MS = 14 * DAY_MS;
 
 type EntitlementDependencies = Pick<Dependencies, 'database' | 'getCurrentTime'>;
 
@@ -27,6 +28,23 @@ export async function setEntitlement(
     .insert(entitlements)
     .values(entitlement)
     .onConflictDoUpdate({ target: entitlements.userId, set: entitlement });
+}
+
+/** Adds `dayCount` days to the remaining access, or starts them now if there is none. */
+export async function extendEntitlement(
+  dependencies: EntitlementDependencies,
+  userId: string,
+  dayCount: number,
+): Promise<void> {
+  const { status, plan, expiresAt } = await getEntitlement(dependencies, userId);
+  const startTime =
+    expiresAt && status !== 'expired' ? new Date(expiresAt) : dependencies.getCurrentTime();
+  await setEntitlement(dependencies, {
+    userId,
+    status: 'active',
+    plan: plan ?? 'monthly',
+    expiresAt: new Date(startTime.getTime() + dayCount * DAY_MS),
+  });
 }
 
 /** Repeating the call during the trial returns the running trial unchanged. */
