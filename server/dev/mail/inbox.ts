@@ -38,6 +38,8 @@ export async function startInbox(): Promise<Inbox> {
       }, callback);
     },
   });
+  // A client that disconnects during a mail emits `error`, which would end the process.
+  smtpServer.on('error', () => undefined);
   const port = await listenOnPort(smtpServer.server, 0, LOOPBACK_HOST);
   return {
     smtpUrl: `smtp://${LOOPBACK_HOST}:${port}`,

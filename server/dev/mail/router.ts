@@ -1,6 +1,6 @@
-import escapeHtml from 'escape-html';
 import { Router } from 'express';
 import type { Inbox } from './inbox.js';
+import { renderInboxPage } from './inboxPage.js';
 
 export function createMailRouter(inbox: Inbox): Router {
   const router = Router();
@@ -11,10 +11,7 @@ export function createMailRouter(inbox: Inbox): Router {
   });
 
   router.get('/inbox', (_request, response) => {
-    const articles = inbox.mails.map(
-      ({ to, text }) => `<h2>${escapeHtml(to)}</h2><pre>${escapeHtml(text)}</pre>`,
-    );
-    response.send(`<!doctype html><title>Inbox</title><h1>Inbox</h1>${articles.join('')}`);
+    response.send(renderInboxPage(inbox.mails, `http://localhost:${process.env.APP_PORT ?? 8081}`));
   });
 
   return router;

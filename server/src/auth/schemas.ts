@@ -5,8 +5,8 @@ const MAX_EMAIL_LENGTH = 254;
 const MAX_INPUT_LENGTH = 512;
 
 // No quotes, brackets, commas or whitespace, so an address names one mailbox in any mail header.
-// No `%` or `!`, which some SMTP servers treat as routing to another host.
-const ATOM = String.raw`[\p{L}\p{M}\p{N}#$&'*+/=?^_{|}~-]+`;
+// No `%`, `!` or `?`: some SMTP servers read them as routing or as an encoded other address.
+const ATOM = String.raw`[\p{L}\p{M}\p{N}#$&'*+/=^_{|}~-]+`;
 const LABEL = String.raw`[\p{L}\p{N}][\p{L}\p{M}\p{N}-]*`;
 const EMAIL_PATTERN = new RegExp(
   String.raw`^${ATOM}(\.${ATOM})*@(${LABEL}\.)+(?=\p{L})${LABEL}$`,

@@ -1,4 +1,5 @@
 import escapeHtml from 'escape-html';
+import { LANDING_PAGE_PATH } from './appLinkRouter.js';
 import type { Mail } from './mailer.js';
 import { formatCode } from './signInCodes.js';
 
@@ -23,7 +24,7 @@ export function createSignInMail(
   { email, token, code }: { email: string; token: string; code: string },
 ): Mail {
   // Browsers do not send the fragment, so the token reaches no proxy log.
-  const link = `${publicUrl}/auth/open#token=${token}`;
+  const link = `${publicUrl}${LANDING_PAGE_PATH}#token=${token}`;
   const content = { email, link, formattedCode: formatCode(code) };
   return { to: email, subject: SUBJECT, text: renderText(content), html: renderHtml(content) };
 }
