@@ -21,5 +21,6 @@ export async function startTestServer(settings: NodeJS.ProcessEnv = {}) {
     return { user, sessionToken, client };
   }
 
-  return { ...server, anonymousClient, createUser };
+  const blobDirectory = server.dependencies.config.BLOB_DIRECTORY;
+  return { ...server, blobDirectory, anonymousClient, createUser };
 }

@@ -1,5 +1,7 @@
 /** Runs the body of an entry point. A failure prints one line and exits with status 1. */
 export async function runCommand(command: () => Promise<void>): Promise<void> {
+  // Express parses some request URLs with `url.parse`, whose deprecation warning prints the URL.
+  process.noDeprecation ||= true;
   try {
     await command();
   } catch (error) {

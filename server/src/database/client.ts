@@ -21,6 +21,8 @@ export function createDatabase(databaseUrl: string): Database {
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    // Dates arrive as text, whose format would otherwise depend on the cluster's configuration.
+    options: '-c DateStyle=ISO -c TimeZone=UTC',
   });
   // An `error` event without a listener ends the process. The pool replaces a lost connection,
   // and a query that was using it rejects, so the listeners have nothing to do.

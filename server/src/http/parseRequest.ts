@@ -24,12 +24,13 @@ export async function parseBody(
   response: Response,
 ): Promise<unknown> {
   if (!route.body) return undefined;
-  if (route.body === bytesSchema) return createBodyStream(request, route.maxBodyBytes ?? 0);
+  if (route.body === bytesSchema) return createBodyStream(request, route);
   await readJsonBody(request, response);
   return parseInput(route.body, request.body);
 }
 
-function createBodyStream(request: Request, maxBodyBytes: number): Readable {
+function createBodyStream(request: Request, route: Route): Readable {
+  const { minBodyBytes = 0, maxBodyBytes = 0 } = route;
   const createSizeError = (): ApiError =>
     new ApiError('body_too_large', `The body exceeds ${maxBodyBytes} bytes`);
   if (Number(request.headers['content-length']) > maxBodyBytes) throw createSizeError();
@@ -42,6 +43,10 @@ function createBodyStream(request: Request, maxBodyBytes: number): Readable {
     transform(chunk: Buffer, _encoding, callback): void {
       byteCount += chunk.length;
       callback(byteCount > maxBodyBytes ? createSizeError() : null, chunk);
+    },
+    flush(callback): void {
+      const message = `The body has ${byteCount} bytes, expected at least ${minBodyBytes}`;
+      callback(byteCount < minBodyBytes ? new ApiError('invalid_request', message) : null);
     },
   });
   // The handler receives the error when it reads. Draining keeps the socket usable for the response.

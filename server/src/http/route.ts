@@ -40,6 +40,7 @@ export interface Route<
   body?: Body;
   /** Required when `body` is `bytesSchema`. */
   maxBodyBytes?: number;
+  minBodyBytes?: number;
   /** A route without a response schema answers 204. */
   response?: Output;
   /** The codes that `handle` throws. */

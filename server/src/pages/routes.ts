@@ -62,6 +62,7 @@ export const pageRoutes = [
     params: pageParamsSchema,
     query: uploadQuerySchema,
     body: bytesSchema,
+    minBodyBytes: 1,
     maxBodyBytes: MAX_ENCRYPTED_IMAGE_BYTES,
     response: pageSchema,
     errors: ['duplicate_page', 'version_conflict', 'page_deleted', 'daily_page_limit'],
@@ -102,6 +103,7 @@ export const pageRoutes = [
     access: 'session',
     params: pageParamsSchema,
     body: bytesSchema,
+    minBodyBytes: 1,
     maxBodyBytes: MAX_THUMBNAIL_BYTES,
     errors: ['not_found', 'page_deleted'],
     handle: ({ session, params, body }, dependencies) =>
