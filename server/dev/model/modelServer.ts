@@ -1,9 +1,12 @@
+import { finished } from 'node:stream';
 import { setTimeout } from 'node:timers/promises';
 import express from 'express';
 import { z } from 'zod';
+import type { DayInput } from '../../src/reflection/reflectDay.js';
 import { startLoopbackServer, type LoopbackServer } from '../loopbackServer.js';
+import { createDayReply } from './dayReply.js';
 import { createKnownPages, type KnownPages } from './knownPages.js';
-import { createDayReply, UNKNOWN_PAGE_REPLY } from './replies.js';
+import { createMonthReply, createWeekReply, type ReportInput } from './reportReplies.js';
 
 /** Makes the stand-in slow, failing or wrong. An empty object is the normal behavior. */
 export const behaviorSchema = z
@@ -35,6 +38,8 @@ interface ModelState {
   behavior: z.output<typeof behaviorSchema>;
   /** The number of requests for each reply name. */
   requestCounts: Record<string, number>;
+  /** The number of requests that are neither answered nor cancelled. */
+  openRequestCount: number;
   knownPages: KnownPages;
 }
 
@@ -44,13 +49,20 @@ export interface ModelServer extends LoopbackServer {
 
 /** Starts a stand-in for an OpenAI-compatible chat completions server. */
 export async function startModelServer(): Promise<ModelServer> {
-  const state: ModelState = { behavior: {}, requestCounts: {}, knownPages: createKnownPages() };
+  const state: ModelState = {
+    behavior: {},
+    requestCounts: {},
+    openRequestCount: 0,
+    knownPages: createKnownPages(),
+  };
   const app = express();
 
   app.post('/chat/completions', express.json({ limit: '20mb' }), async (request, response) => {
     const chatRequest = chatRequestSchema.parse(request.body);
     const replyName = chatRequest.response_format.json_schema.name;
     state.requestCounts[replyName] = (state.requestCounts[replyName] ?? 0) + 1;
+    state.openRequestCount += 1;
+    finished(response, () => (state.openRequestCount -= 1));
 
     const isAffected = state.behavior.replyNames?.includes(replyName) ?? true;
     const behavior = isAffected ? state.behavior : {};
@@ -69,12 +81,18 @@ export async function startModelServer(): Promise<ModelServer> {
   return { ...(await startLoopbackServer(app)), state };
 }
 
-async function createReply({ messages }: ChatRequest, state: ModelState): Promise<object> {
-  const { content } = messages[1];
-  if (typeof content === 'string') {
-    const { pages } = z.object({ pages: z.array(z.string()) }).parse(JSON.parse(content));
-    return createDayReply(pages);
+async function createReply(chatRequest: ChatRequest, state: ModelState): Promise<object> {
+  const { content } = chatRequest.messages[1];
+  if (typeof content !== 'string') {
+    const image = Buffer.from(content[0].image_url.url.replace(/^data:.*?,/, ''), 'base64');
+    return state.knownPages.findReply(image);
   }
-  const image = Buffer.from(content[0].image_url.url.replace(/^data:.*?,/, ''), 'base64');
-  return (await state.knownPages.findReply(image)) ?? UNKNOWN_PAGE_REPLY;
+  switch (chatRequest.response_format.json_schema.name) {
+    case 'week_reflection':
+      return createWeekReply(JSON.parse(content) as ReportInput);
+    case 'month_reflection':
+      return createMonthReply(JSON.parse(content) as ReportInput);
+    default:
+      return createDayReply(JSON.parse(content) as DayInput);
+  }
 }

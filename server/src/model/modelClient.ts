@@ -1,57 +1,73 @@
 import OpenAI from 'openai';
 import { z } from 'zod';
 import type { ModelConfig } from '../config.js';
-import { ApiError, type ErrorCode } from '../http/errors.js';
+import { ApiError } from '../http/errors.js';
+import { convertModelError } from './modelErrors.js';
+import { parseCompletion } from './parseCompletion.js';
 
-export const MODEL_ERROR_CODES: ErrorCode[] = [
-  'model_refused',
-  'model_request_rejected',
-  'model_reply_invalid',
-  'model_unavailable',
-  'model_timeout',
-];
+/** The reply may use a quarter of the context, up to this number. */
+const MAX_REPLY_TOKENS = 8192;
 
-export interface ModelRequest<Schema extends z.ZodType> {
+export interface Prompt<Schema extends z.ZodType = z.ZodType> {
   instructions: string;
-  content: string | OpenAI.ChatCompletionContentPart[];
   replyName: string;
   replySchema: Schema;
-  maxReplyTokens: number;
-  signal: AbortSignal;
 }
 
-export interface ModelClient {
-  /** Resolves only with a complete reply that matches `replySchema`. */
-  requestReply<Schema extends z.ZodType>(request: ModelRequest<Schema>): Promise<z.output<Schema>>;
+export type MessageContent = string | OpenAI.ChatCompletionContentPart[];
+
+export interface Model {
+  /** The share of the context that the system message and the content may use together. */
+  maxInputTokens: number;
+  /** Resolves only with a complete reply that matches the prompt's `replySchema`. */
+  requestReply<Schema extends z.ZodType>(
+    prompt: Prompt<Schema>,
+    content: MessageContent,
+    signal: AbortSignal,
+  ): Promise<z.output<Schema>>;
+}
+
+export interface ModelClient extends Model {
+  /** The model of the second reading, if `MODEL_VERIFIER_NAME` is set. */
+  verifier?: Model;
 }
 
 export function createModelClient(config: ModelConfig): ModelClient {
-  const client = new OpenAI({
-    baseURL: config.MODEL_BASE_URL,
-    // The SDK requires a key; servers without authentication ignore it.
-    apiKey: config.MODEL_API_KEY ?? 'none',
-    maxRetries: 0,
-    logLevel: 'off',
-  });
+  const verifierName = config.MODEL_VERIFIER_NAME;
+  return {
+    ...createModel(config, config.MODEL_NAME),
+    verifier: verifierName ? createModel(config, verifierName) : undefined,
+  };
+}
+
+/** Includes the schema, because some servers enforce it without showing it to the model. */
+export function buildSystemMessage({ instructions, replySchema }: Prompt): string {
+  const schema = JSON.stringify(z.toJSONSchema(replySchema, { reused: 'ref' }));
+  return `${instructions}\n\nReply with JSON of this schema, and nothing else:\n${schema}`;
+}
+
+function createModel(config: ModelConfig, modelName: string): Model {
+  const client = createSdkClient(config);
+  const maxReplyTokens = Math.min(Math.floor(config.MODEL_CONTEXT_TOKENS / 4), MAX_REPLY_TOKENS);
 
   return {
-    async requestReply({ instructions, content, replyName, replySchema, maxReplyTokens, signal }) {
-      const schema = z.toJSONSchema(replySchema);
-      // Some servers enforce the schema without showing it to the model.
-      const systemPrompt = `${instructions}\n\nReply with JSON of this schema:\n${JSON.stringify(schema)}`;
+    maxInputTokens: config.MODEL_CONTEXT_TOKENS - maxReplyTokens,
+
+    async requestReply(prompt, content, signal) {
+      const schema = z.toJSONSchema(prompt.replySchema);
       // The SDK's own timeout does not cover a stalled response body.
       const timeoutSignal = AbortSignal.timeout(config.MODEL_TIMEOUT_MS);
       const completion = await client.chat.completions
         .create(
           {
-            model: config.MODEL_NAME,
+            model: modelName,
             messages: [
-              { role: 'system', content: systemPrompt },
+              { role: 'system', content: buildSystemMessage(prompt) },
               { role: 'user', content },
             ],
             response_format: {
               type: 'json_schema',
-              json_schema: { name: replyName, strict: true, schema },
+              json_schema: { name: prompt.replyName, strict: true, schema },
             },
             max_completion_tokens: maxReplyTokens,
             temperature: config.MODEL_TEMPERATURE,
@@ -59,31 +75,27 @@ export function createModelClient(config: ModelConfig): ModelClient {
           },
           { signal: AbortSignal.any([signal, timeoutSignal]) },
         )
-        .catch(() => {
+        .catch((error: unknown) => {
           throw timeoutSignal.aborted
             ? new ApiError('model_timeout', `No reply within ${config.MODEL_TIMEOUT_MS} ms`)
-            : new ApiError('model_unavailable', 'The model request failed');
+            : convertModelError(error);
         });
-      return parseCompletion(completion, replySchema);
+      return parseCompletion(completion, prompt.replySchema);
     },
   };
 }
 
-function parseCompletion<Schema extends z.ZodType>(
-  completion: OpenAI.ChatCompletion,
-  replySchema: Schema,
-): z.output<Schema> {
-  const choice = completion.choices[0];
-  if (choice?.message.refusal || choice?.finish_reason === 'content_filter') {
-    throw new ApiError('model_refused', 'The model refused the request');
-  }
-  if (choice?.finish_reason !== 'stop') {
-    throw new ApiError('model_reply_invalid', 'The model reply is incomplete');
-  }
-  try {
-    return replySchema.parse(JSON.parse(choice.message.content ?? ''));
-  } catch {
-    // The parse error is discarded because it contains the reply's text.
-    throw new ApiError('model_reply_invalid', 'The model reply does not match its schema');
-  }
+function createSdkClient(config: ModelConfig): OpenAI {
+  // The SDK requires a key; servers without authentication ignore it.
+  const apiKey = config.MODEL_API_KEY ?? 'none';
+  const headers = { Authorization: `Bearer ${apiKey}`, 'Content-Type': 'application/json' };
+  return new OpenAI({
+    baseURL: config.MODEL_BASE_URL,
+    apiKey,
+    maxRetries: 0,
+    logLevel: 'off',
+    // The SDK adds headers from OPENAI_* environment variables, and no option disables
+    // OPENAI_CUSTOM_HEADERS. A redirect would send the journal to a host that is not configured.
+    fetch: (url, options) => fetch(url, { ...options, headers, redirect: 'error' }),
+  });
 }

@@ -4,11 +4,11 @@ import { consumeRateLimit, type RateLimit } from '../http/rateLimit.js';
 import { bytesSchema, defineRoute } from '../http/route.js';
 import { languageListSchema } from '../http/schemas.js';
 import { MAX_IMAGE_BYTES } from '../limits.js';
-import { MODEL_ERROR_CODES } from '../model/modelClient.js';
+import { MODEL_ERROR_CODES } from '../model/modelErrors.js';
 import { recognizePage } from './recognizePage.js';
 import { recognitionSchema } from './schemas.js';
 
-const RECOGNITION_LIMIT: RateLimit = {
+export const RECOGNITION_LIMIT: RateLimit = {
   name: 'recognition',
   maxRequestCount: 500,
   windowSeconds: 24 * 60 * 60,
@@ -34,7 +34,8 @@ export const recognitionRoutes = [
     errors: ['image_unreadable', 'page_text_too_long', 'rate_limited', ...MODEL_ERROR_CODES],
     async handle({ session, query, body, signal }, dependencies) {
       await consumeRateLimit(dependencies, RECOGNITION_LIMIT, session.user.id);
-      return recognizePage(dependencies.modelClient, await buffer(body), query.languages, signal);
+      const request = { ...query, image: await buffer(body), now: dependencies.getCurrentTime() };
+      return recognizePage(dependencies.modelClient, request, signal);
     },
   }),
 ];

@@ -7,6 +7,12 @@ import { assessmentShape } from './schemas.js';
  */
 const draftStatementSchema = z.object({ quotes: z.array(z.string()), text: z.string() });
 
+const draftGrowthNoteSchema = z.object({
+  earlierQuote: z.string(),
+  laterQuote: z.string(),
+  text: z.string(),
+});
+
 export const dayReplySchema = z.object({
   themes: z.array(draftStatementSchema),
   reflection: z.array(draftStatementSchema),
@@ -18,11 +24,12 @@ export const dayReplySchema = z.object({
 export const weekReplySchema = z.object({ patternNote: draftStatementSchema });
 
 export const monthReplySchema = z.object({
-  growthNotes: z.array(draftStatementSchema),
+  growthNotes: z.array(draftGrowthNoteSchema),
   perspectiveChecks: z.array(draftStatementSchema),
 });
 
 export type DraftStatement = z.output<typeof draftStatementSchema>;
+export type DraftGrowthNote = z.output<typeof draftGrowthNoteSchema>;
 export type DayReply = z.output<typeof dayReplySchema>;
 export type WeekReply = z.output<typeof weekReplySchema>;
 export type MonthReply = z.output<typeof monthReplySchema>;

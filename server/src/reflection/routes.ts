@@ -1,9 +1,11 @@
 import type { z } from 'zod';
 import { consumeRateLimit, type RateLimit } from '../http/rateLimit.js';
 import { defineRoute, type Route } from '../http/route.js';
-import { MODEL_ERROR_CODES, type ModelClient } from '../model/modelClient.js';
+import type { Model } from '../model/modelClient.js';
+import { MODEL_ERROR_CODES } from '../model/modelErrors.js';
 import { reflectDay } from './reflectDay.js';
-import { reflectMonth, reflectWeek } from './reflectPeriod.js';
+import { reflectMonth } from './reflectMonth.js';
+import { reflectWeek } from './reflectWeek.js';
 import {
   dayReflectionSchema,
   dayRequestSchema,
@@ -26,7 +28,7 @@ interface ReflectionRoute<Body extends z.ZodType, Output extends z.ZodType> {
   body: Body;
   response: Output;
   reflect: (
-    modelClient: ModelClient,
+    model: Model,
     request: z.output<Body>,
     signal: AbortSignal,
   ) => Promise<z.output<Output>>;
