@@ -1,4 +1,3 @@
-import { ApiError } from '../http/errors.js';
 import { createCitationFinder, type CitationFinder } from './citations.js';
 import type { Citation, MirrorSummary } from './schemas.js';
 
@@ -17,11 +16,4 @@ export function sortByDate(mirrors: MirrorSummary[]): MirrorSummary[] {
 export function createMirrorCitationFinder(mirrors: Mirror[]): CitationFinder {
   const citations = mirrors.flatMap(listCitations);
   return createCitationFinder(citations.map(({ pageId, quote }) => ({ pageId, text: quote })));
-}
-
-/** Avoids model requests whose replies could not be verified. */
-export function assertHasCitation(mirrors: Mirror[]): void {
-  if (mirrors.flatMap(listCitations).length === 0) {
-    throw new ApiError('no_citation', 'No item of mirrors has a citation');
-  }
 }

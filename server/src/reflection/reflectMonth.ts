@@ -1,40 +1,36 @@
 import type { Model } from '../model/modelClient.js';
-import { estimateJsonTokens } from '../model/tokens.js';
-import { digestDays } from './digests.js';
 import { verifyGrowthNotes } from './growthNotes.js';
 import {
   MAX_GROWTH_NOTE_COUNT,
   MAX_PERSPECTIVE_CHECK_COUNT,
   MIN_PERSPECTIVE_CHECK_COUNT,
 } from './limits.js';
-import { assertHasCitation, createMirrorCitationFinder } from './mirrors.js';
 import { buildMonthPrompt } from './monthPrompt.js';
 import type { MonthReply } from './replySchemas.js';
-import { getInputBudget, limitThemeList, requestVerifiedReply } from './requestVerifiedReply.js';
+import { requestReport } from './requestReport.js';
+import { limitThemeList } from './requestVerifiedReply.js';
 import type { MirrorSummary, MonthReflection, MonthRequest } from './schemas.js';
 import { verifyStatements, type Verification } from './statements.js';
 
-export async function reflectMonth(
+export function reflectMonth(
   model: Model,
   request: MonthRequest,
   signal: AbortSignal,
 ): Promise<MonthReflection> {
   const { language, mirrors } = request;
-  assertHasCitation(mirrors);
   const prompt = buildMonthPrompt(language);
   const figures = {
     ...request.figures,
     themeCounts: limitThemeList(model, request.figures.themeCounts),
     themeShifts: limitThemeList(model, request.figures.themeShifts),
   };
-  const days = digestDays(mirrors, getInputBudget(model, prompt) - estimateJsonTokens(figures));
 
-  return requestVerifiedReply(
+  return requestReport(
     model,
     {
       prompt,
-      input: { figures, days },
-      findCitation: createMirrorCitationFinder(mirrors),
+      mirrors,
+      figures,
       verifyReply: (reply, verification) => verifyMonthReply(reply, mirrors, verification),
     },
     signal,

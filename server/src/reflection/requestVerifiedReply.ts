@@ -11,7 +11,7 @@ const MAX_PROBLEM_TOKENS = 300;
 const OVERHEAD_TOKENS = 100;
 const THEME_LIST_RATIO = 0.05;
 
-interface VerifiedRequest<Schema extends z.ZodType, Result> {
+export interface VerifiedRequest<Schema extends z.ZodType, Result> {
   prompt: Prompt<Schema>;
   input: object;
   findCitation: CitationFinder;
