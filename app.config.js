@@ -1,0 +1,83 @@
+const { version } = require('./package.json');
+
+const BACKGROUND_COLOR = '#0A0A0F';
+const APP_ID = process.env.APP_ID ?? 'app.longhand.journal';
+
+// Sign-in links open the app directly only from an https host that serves the association files.
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+const linkHosts = apiUrl?.startsWith('https://') ? [new URL(apiUrl).hostname] : [];
+
+/** @type {import('expo/config').ExpoConfig} */
+module.exports = {
+  name: 'Longhand',
+  slug: 'longhand',
+  scheme: 'longhand',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'dark',
+  backgroundColor: BACKGROUND_COLOR,
+  icon: require.resolve('./assets/images/icon.png'),
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: false,
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+  },
+  android: {
+    package: APP_ID,
+    // A backup would restore the database without the key that opens it.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: require.resolve('./assets/images/adaptive-icon.png'),
+      backgroundColor: BACKGROUND_COLOR,
+    },
+    blockedPermissions: [
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+    intentFilters: linkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: [{ scheme: 'https', host, path: '/auth/open' }],
+    })),
+  },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    'expo-asset',
+    'expo-font',
+    'expo-localization',
+    'expo-notifications',
+    'expo-secure-store',
+    'expo-sqlite',
+    'expo-system-ui',
+    [
+      'expo-splash-screen',
+      {
+        image: require.resolve('./assets/images/splash-icon.png'),
+        imageWidth: 200,
+        backgroundColor: BACKGROUND_COLOR,
+      },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'Longhand uses the camera to photograph your journal pages.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Longhand adds the photos of journal pages that you choose.',
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-local-authentication',
+      { faceIDPermission: 'Longhand uses Face ID to unlock your journal.' },
+    ],
+  ],
+};

@@ -1,0 +1,1 @@
+export { AddPageScreen as default } from '@/components/capture/AddPageScreen';

@@ -1,0 +1,1 @@
+export { DailyMirrorScreen as default } from '@/components/mirror/DailyMirrorScreen';

@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing } from '@/constants/theme';
+import { translate } from '@/locales';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+/** A screen that a link opened may have nothing beneath it. */
+export function navigateBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+interface Props {
+  title: string;
+  /** An `IconButton` at the end of the bar. */
+  action?: ReactNode;
+  onBack?: () => void;
+}
+
+export function Header({ title, action, onBack = navigateBack }: Props): ReactNode {
+  return (
+    <View style={styles.bar}>
+      <IconButton icon="chevron-back" label={translate('common.back')} onPress={onBack} />
+      <Text variant="heading" role="heading" isCentered numberOfLines={2} style={styles.title}>
+        {title}
+      </Text>
+      <View style={styles.action}>{action}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 10,
+    paddingVertical: spacing.xs,
+  },
+  title: { flex: 1, marginHorizontal: 0 },
+  action: { minWidth: sizes.touchTarget },
+});

@@ -1,0 +1,75 @@
+import { createContext, useContext, type ReactNode, type Ref } from 'react';
+import { Image, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, sizes, spacing } from '@/constants/theme';
+
+/** A banner that every `Screen` beneath the provider shows above its header. */
+export const ScreenBannerContext = createContext<ReactNode>(null);
+
+interface Props {
+  header?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** False for content that scrolls itself or fills the screen; it then gets no padding. */
+  isScrollable?: boolean;
+  scrollViewRef?: Ref<ScrollView>;
+  children?: ReactNode;
+}
+
+export function Screen({
+  header,
+  footer,
+  isScrollable = true,
+  scrollViewRef,
+  children,
+}: Props): ReactNode {
+  const insets = useSafeAreaInsets();
+  const banner = useContext(ScreenBannerContext);
+  const bottomPadding = Math.max(insets.bottom, spacing.md);
+
+  return (
+    // Android does not resize an edge-to-edge window for the keyboard, so both platforms pad.
+    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
+      <Image
+        source={require('@/assets/images/glow.png')}
+        resizeMode="stretch"
+        fadeDuration={0}
+        aria-hidden
+        style={styles.glow}
+      />
+      {banner}
+      {header}
+      {isScrollable ? (
+        <ScrollView
+          ref={scrollViewRef}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.scrollContent,
+            !footer && { paddingBottom: bottomPadding },
+          ]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={styles.fixedContent}>{children}</View>
+      )}
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: bottomPadding }]}>{footer}</View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background, overflow: 'hidden' },
+  glow: { position: 'absolute', top: 0, width: '100%', height: 520 },
+  scrollContent: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: sizes.screenPadding,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+  fixedContent: { flex: 1 },
+  footer: { gap: spacing.sm, paddingHorizontal: sizes.screenPadding, paddingTop: spacing.sm },
+});

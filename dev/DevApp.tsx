@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppRoot } from '@/AppRoot';
+import { colors } from '@/constants/theme';
+import { createDevDependencies } from './devDependencies';
+import { devSettings } from './devSettings';
+import { DevMenu } from './menu/DevMenu';
+
+const MAX_PHONE_WIDTH = 480;
+
+const dependencies = createDevDependencies(devSettings.apiUrl);
+
+export function DevApp(): ReactNode {
+  return (
+    <View style={styles.window}>
+      <View style={styles.phone}>
+        <AppRoot dependencies={dependencies}>{devSettings.isMenuVisible && <DevMenu />}</AppRoot>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1, alignItems: 'center', backgroundColor: colors.surfaceRaised },
+  phone: { flex: 1, width: '100%', maxWidth: MAX_PHONE_WIDTH },
+});

@@ -1,0 +1,15 @@
+import { del, delMany, get, keys, set } from 'idb-keyval';
+import type { FileStore } from '@/services/dependencies';
+
+async function listPaths(directory: string): Promise<string[]> {
+  return (await keys<string>()).filter((path) => path.startsWith(`${directory}/`));
+}
+
+export const fileStore: FileStore = {
+  readFile: async (path) => (await get<Uint8Array>(path)) ?? null,
+  writeFile: (path, content) => set(path, content),
+  deleteFile: (path) => del(path),
+  listFileNames: async (directory) =>
+    (await listPaths(directory)).map((path) => path.slice(directory.length + 1)),
+  deleteDirectory: async (directory) => delMany(await listPaths(directory)),
+};

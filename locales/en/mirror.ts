@@ -1,0 +1,21 @@
+export const mirror = {
+  title: 'Daily mirror',
+  themes: 'What you wrote about',
+  reflection: 'Reflection',
+  question: 'A question for your next page',
+  moodAndEnergy: '%{mood} · Energy %{energy}',
+  moods: {
+    drained: 'Drained',
+    sad: 'Sad',
+    angry: 'Angry',
+    anxious: 'Anxious',
+    restless: 'Restless',
+    neutral: 'Neutral',
+    thoughtful: 'Thoughtful',
+    calm: 'Calm',
+    hopeful: 'Hopeful',
+    grateful: 'Grateful',
+    proud: 'Proud',
+    joyful: 'Joyful',
+  },
+};

@@ -1,0 +1,58 @@
+import { Mutex } from 'async-mutex';
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import type { SqliteConnection, SqliteDatabases } from './connection';
+import { migrateDatabase } from './migrations';
+
+export type Database = SqliteRemoteDatabase;
+
+export interface OpenDatabase {
+  /** Each statement waits for a running transaction, so it must not be used inside one. */
+  database: Database;
+  runTransaction<Result>(run: (transaction: Database) => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+}
+
+/** There is one connection, so a mutex keeps other statements out of an open transaction. */
+export async function openDatabase(
+  databases: SqliteDatabases,
+  name: string,
+): Promise<OpenDatabase> {
+  const connection = await databases.openDatabase(name);
+  await migrateDatabase(connection).catch(async (error: unknown) => {
+    await connection.close();
+    throw error;
+  });
+
+  const mutex = new Mutex();
+  const transaction = createQueryBuilder(connection.runQuery);
+  return {
+    database: createQueryBuilder((sql, params) =>
+      mutex.runExclusive(() => connection.runQuery(sql, params)),
+    ),
+    runTransaction: (run) =>
+      mutex.runExclusive(() => commitOrRollBack(connection, () => run(transaction))),
+    close: () => mutex.runExclusive(() => connection.close()),
+  };
+}
+
+function createQueryBuilder(runQuery: SqliteConnection['runQuery']): Database {
+  return drizzle(async (sql, params) => ({ rows: await runQuery(sql, params) }), {
+    casing: 'snake_case',
+  });
+}
+
+async function commitOrRollBack<Result>(
+  connection: SqliteConnection,
+  run: () => Promise<Result>,
+): Promise<Result> {
+  await connection.runScript('BEGIN IMMEDIATE');
+  try {
+    const result = await run();
+    await connection.runScript('COMMIT');
+    return result;
+  } catch (error) {
+    // After some errors, such as a full disk, SQLite has already rolled back and ROLLBACK fails.
+    await connection.runScript('ROLLBACK').catch(() => undefined);
+    throw error;
+  }
+}

@@ -1,0 +1,6 @@
+/** `unavailable` means that the phone has neither biometrics nor a passcode. */
+export type AuthenticationResult = 'success' | 'cancelled' | 'unavailable';
+
+export interface LocalAuthentication {
+  authenticateUser(promptMessage: string): Promise<AuthenticationResult>;
+}

@@ -1,0 +1,40 @@
+import type { JobDefinition } from '../jobs/jobDefinition';
+import { cancelJobs } from '../jobs/jobQueue';
+import { parseRecordKey } from '../records/records';
+import { needsGeneration, readPeriodInput } from './periodInput';
+import {
+  enqueuePeriodJob,
+  getMonthPeriod,
+  getWeekPeriod,
+  PERIOD_RULES,
+  type Period,
+} from './periods';
+import { prunePeriod } from './prunePeriod';
+
+/** Prunes a period and queues its generation if it is stale. A day then queues its week and month. */
+export const checkPeriodJob: JobDefinition = {
+  type: 'checkPeriod',
+  priority: 'processing',
+  requirement: 'none',
+  retriesIndefinitely: true,
+  // During a pull, a mirror can quote pages that have not arrived yet.
+  waitsForAll: ['pull'],
+
+  run: (journal, job) =>
+    journal.runTransaction(async (transaction) => {
+      const period: Period = parseRecordKey(job.targetId);
+      const { jobType } = PERIOD_RULES[period.kind];
+      const input = await readPeriodInput(transaction, period);
+      const reflection = await prunePeriod(transaction, period, input);
+      if (needsGeneration(period, input, reflection)) {
+        await enqueuePeriodJob(transaction, jobType, period);
+      } else {
+        await cancelJobs(transaction, [jobType], job.targetId);
+      }
+
+      if (period.kind === 'dailyMirror') {
+        await enqueuePeriodJob(transaction, 'checkPeriod', getWeekPeriod(period.id));
+        await enqueuePeriodJob(transaction, 'checkPeriod', getMonthPeriod(period.id));
+      }
+    }),
+};

@@ -1,0 +1,47 @@
+import type { z } from 'zod';
+import type { DateRange } from '@/utils/dates';
+import { isReadable, type Decrypted } from '../crypto/envelope';
+import { records } from '../database/schema';
+import type { Store } from '../journal/types';
+import { decryptRecord, matchRecordsInRange, readRecord } from '../records/records';
+import type { Period } from './periods';
+import {
+  dailyMirrorSchema,
+  monthlyOverviewSchema,
+  weeklyReportSchema,
+  type DailyMirror,
+  type ReflectionByKind,
+  type ReflectionKind,
+} from './schemas';
+
+const SCHEMA_BY_KIND: { [Kind in ReflectionKind]: z.ZodType<ReflectionByKind[Kind]> } = {
+  dailyMirror: dailyMirrorSchema,
+  weeklyReport: weeklyReportSchema,
+  monthlyOverview: monthlyOverviewSchema,
+};
+
+export function readReflection<Kind extends ReflectionKind>(
+  store: Store,
+  period: Period<Kind>,
+): Promise<Decrypted<ReflectionByKind[Kind]> | null> {
+  return readRecord(store, period, SCHEMA_BY_KIND[period.kind]);
+}
+
+export interface MirrorList {
+  /** The readable mirrors, in date order. */
+  mirrors: DailyMirror[];
+  unreadableCount: number;
+}
+
+export async function listMirrors(
+  { database, keys }: Store,
+  { firstDate, lastDate }: DateRange,
+): Promise<MirrorList> {
+  const rows = await database
+    .select()
+    .from(records)
+    .where(matchRecordsInRange('dailyMirror', firstDate, lastDate))
+    .orderBy(records.id);
+  const mirrors = rows.map((row) => decryptRecord(keys, row, dailyMirrorSchema)).filter(isReadable);
+  return { mirrors, unreadableCount: rows.length - mirrors.length };
+}

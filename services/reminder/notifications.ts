@@ -1,0 +1,5 @@
+export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
+
+export interface Notifications {
+  getPermission(): Promise<NotificationPermission>;
+}

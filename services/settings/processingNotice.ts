@@ -1,0 +1,16 @@
+import { z } from 'zod';
+import { readLocalValue, writeLocalValue } from '../database/localValues';
+import type { Journal } from '../journal/types';
+
+const IS_NOTICE_ACCEPTED = { key: 'isProcessingNoticeAccepted', schema: z.boolean() };
+
+/** Whether the user has seen, on this phone, that the relay reads a page in memory. */
+export async function isProcessingNoticeAccepted(journal: Journal): Promise<boolean> {
+  return (await readLocalValue(journal, IS_NOTICE_ACCEPTED)) ?? false;
+}
+
+export function acceptProcessingNotice(journal: Journal): Promise<void> {
+  return journal.runTransaction((transaction) =>
+    writeLocalValue(transaction, IS_NOTICE_ACCEPTED, true),
+  );
+}

@@ -1,0 +1,24 @@
+import { format } from 'date-fns';
+import { translate } from '@/locales';
+import type { common } from '@/locales/en/common';
+import { parseIsoDate, type IsoDate, type IsoMonth } from './dates';
+
+type DateFormat = keyof typeof common.dateFormats;
+
+export function formatDate(date: IsoDate | IsoMonth, dateFormat: DateFormat): string {
+  return format(parseIsoDate(date), translate(`common.dateFormats.${dateFormat}`));
+}
+
+/** Like `formatDate`, with the year appended unless it is the year of `today`. */
+export function formatDateWithOptionalYear(
+  date: IsoDate,
+  dateFormat: 'weekdayDayMonth' | 'dayMonth',
+  today: IsoDate,
+): string {
+  const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
+  return formatDate(date, isCurrentYear ? dateFormat : `${dateFormat}Year`);
+}
+
+export function formatTime(instant: Date): string {
+  return format(instant, translate('common.timeFormat'));
+}
