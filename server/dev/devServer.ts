@@ -10,6 +10,8 @@ import { LOOPBACK_HOST } from './loopbackServer.js';
 import { createMailRouter } from './mail/router.js';
 import { createModelRouter } from './model/router.js';
 import { startStandIns, type StandIns } from './standIns.js';
+import { createTabletsRouter } from './tablets/router.js';
+import { DEVELOPMENT_WORKER_URL } from './workerUrl.js';
 
 export interface DevServer {
   url: string;
@@ -35,7 +37,7 @@ export async function startDevServer(settings: NodeJS.ProcessEnv): Promise<DevSe
     ...settings,
   });
   await prepareDatabase(config.DATABASE_URL);
-  const dependencies = createDependencies(config, new URL('./workerLoader.js', import.meta.url));
+  const dependencies = createDependencies(config, DEVELOPMENT_WORKER_URL);
 
   const app = express();
   // The browser preview is served from another port of this computer.
@@ -47,6 +49,7 @@ export async function startDevServer(settings: NodeJS.ProcessEnv): Promise<DevSe
     createAccountsRouter(dependencies),
     createMailRouter(standIns.inbox),
     createModelRouter(standIns.model, config),
+    createTabletsRouter(standIns.tablets),
   );
   app.use(createApp(dependencies));
 

@@ -8,6 +8,7 @@ import { pdfRoutes } from './pdf/routes.js';
 import { recognitionRoutes } from './recognition/routes.js';
 import { recordRoutes } from './records/routes.js';
 import { reflectionRoutes } from './reflection/routes.js';
+import { tabletRoutes } from './tablets/routes.js';
 
 export const routes: Route[] = [
   ...healthRoutes,
@@ -19,4 +20,5 @@ export const routes: Route[] = [
   ...recognitionRoutes,
   ...reflectionRoutes,
   ...pdfRoutes,
+  ...tabletRoutes,
 ];

@@ -1,6 +1,7 @@
 import { renderPdfPages } from '../pdf/renderPdfPages.js';
+import { tabletTasks } from '../tablets/workerTasks.js';
 
-const tasks = { renderPdfPages };
+const tasks = { renderPdfPages, ...tabletTasks };
 
 export type TaskName = keyof typeof tasks;
 export type TaskInput<Name extends TaskName> = Parameters<(typeof tasks)[Name]>[0];
