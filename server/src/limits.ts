@@ -20,6 +20,8 @@ export const UNREFERENCED_BLOB_RETENTION_MS = 30 * 24 * 60 * 60_000;
 export const HEADERS_TIMEOUT_MS = 30_000;
 /** For receiving a whole request: `MAX_IMAGE_BYTES` arrives in time at 140 kbit/s. */
 export const REQUEST_TIMEOUT_MS = 20 * 60_000;
+/** For a request or response body of which no byte is transferred. */
+export const STALL_TIMEOUT_MS = 60_000;
 /** Above the 60 seconds for which common reverse proxies reuse an idle connection. */
 export const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 /** Below the 30 seconds after which common process supervisors send SIGKILL. */

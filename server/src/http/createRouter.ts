@@ -7,6 +7,7 @@ import { assertEntitled } from '../entitlement/entitlements.js';
 import { createConcurrencyLimit } from './concurrencyLimit.js';
 import { parseBody, parseInput } from './parseRequest.js';
 import type { Route } from './route.js';
+import { stringifyInChunks } from './stringifyInChunks.js';
 
 /** Each request is authorized before its body is read. */
 export function createRouter(routes: Route[], dependencies: Dependencies): Router {
@@ -61,6 +62,9 @@ async function sendOutput(route: Route, output: unknown, response: Response): Pr
     response.status(204).end();
   } else if (output instanceof Readable) {
     await pipeline(output, response.type('application/octet-stream'));
+  } else if (route.isRelay) {
+    // Serializing many page images at once would block the event loop.
+    await pipeline(stringifyInChunks(output as object), response.type('json'));
   } else {
     response.json(output);
   }

@@ -5,6 +5,7 @@ import {
   HEADERS_TIMEOUT_MS,
   KEEP_ALIVE_TIMEOUT_MS,
   REQUEST_TIMEOUT_MS,
+  STALL_TIMEOUT_MS,
 } from '../limits.js';
 import { listenOnPort } from './listen.js';
 
@@ -18,6 +19,7 @@ export async function startHttpServer(
   app: RequestListener,
   port: number,
   host: string,
+  stallTimeoutMs = STALL_TIMEOUT_MS,
 ): Promise<HttpServer> {
   const server = createServer({
     headersTimeout: HEADERS_TIMEOUT_MS,
@@ -36,6 +38,10 @@ export async function startHttpServer(
     response.once('close', () => {
       pendingResponses.delete(response);
       closeConnectionsIfDrained();
+    });
+    response.setTimeout(stallTimeoutMs, () => {
+      const isWaitingForHandler = request.complete && !response.headersSent;
+      if (!isWaitingForHandler) response.destroy();
     });
     if (!server.listening) disableKeepAlive(response);
     app(request, response);

@@ -33,7 +33,7 @@ export interface Route<
   path: string;
   summary: string;
   access: RouteAccess;
-  /** Counts the request against `MAX_CONCURRENT_RELAY_REQUESTS`. */
+  /** Counts the request against `MAX_CONCURRENT_RELAY_REQUESTS`, and streams its JSON response. */
   isRelay?: boolean;
   params?: Params;
   query?: Query;

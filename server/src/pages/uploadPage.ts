@@ -9,11 +9,11 @@ import {
   type Change,
 } from '../sync/writeChange.js';
 import {
-  assertBelowDailyLimit,
   assertNotDeleted,
-  assertUniqueContent,
   findPage,
   getPage,
+  hasContentHash,
+  insertPage,
   savePage,
 } from './pageQueries.js';
 import type { UploadQuery } from './schemas.js';
@@ -39,11 +39,11 @@ export function uploadImage(
   query: UploadQuery,
 ): Promise<PageRow> {
   return storeBlob(dependencies, upload, async (change, imageKey) => {
+    const newPage = await insertPage(change, upload.pageId, query, imageKey);
+    if (newPage) return { page: newPage, unreferencedKeys: [] };
+
     const storedPage = await findPage(change.transaction, upload.userId, upload.pageId);
-    if (!storedPage) {
-      const page = await createPage(change, upload.pageId, query, imageKey);
-      return { page, unreferencedKeys: [] };
-    }
+    if (!storedPage) throw createDuplicateError();
     assertNotDeleted(storedPage);
     if (storedPage.contentHash === query.contentHash) {
       if (storedPage.imageKey && (await dependencies.blobStore.hasBlob(storedPage.imageKey))) {
@@ -85,24 +85,6 @@ async function storeBlob(
   }
 }
 
-async function createPage(
-  change: Change,
-  pageId: string,
-  { entryDate, contentHash, sourceKind, createdAt }: UploadQuery,
-  imageKey: string,
-): Promise<PageRow> {
-  await assertUniqueContent(change, contentHash);
-  await assertBelowDailyLimit(change, entryDate);
-  return savePage(change, pageId, {
-    entryDate,
-    contentHash,
-    sourceKind,
-    createdAt: new Date(createdAt),
-    status: 'queued',
-    imageKey,
-  });
-}
-
 async function replaceImage(
   change: Change,
   page: PageRow,
@@ -110,7 +92,11 @@ async function replaceImage(
   imageKey: string,
 ): Promise<PageRow> {
   assertBaseVersion(baseVersion, page.version);
-  await assertUniqueContent(change, contentHash);
+  if (await hasContentHash(change, contentHash)) throw createDuplicateError();
   const version = getNextVersion(change, page.version);
   return savePage(change, page.id, { contentHash, imageKey, thumbnailKey: null, version });
+}
+
+function createDuplicateError(): ApiError {
+  return new ApiError('duplicate_page', 'Another page has the same contentHash');
 }

@@ -7,6 +7,9 @@ import { pipeline } from 'node:stream/promises';
 import { createBlobInventory, type BlobInventory } from './blobInventory.js';
 import { ignoreMissingFile } from './files.js';
 
+/** The large `highWaterMark` lets one system call write many network chunks. */
+const WRITE_OPTIONS = { flags: 'wx', flush: true, highWaterMark: 1024 * 1024 };
+
 /** Immutable files, keyed `<userId>/<random id>`. */
 export interface BlobStore extends BlobInventory {
   /** Streams `content` to a new key, and resolves with the key once the blob is durable. */
@@ -28,7 +31,7 @@ export function createBlobStore(rootDirectory: string): BlobStore {
       // The handle stays valid if `deleteUserBlobs` removes the directory during the upload.
       const userDirectory = await openOrCreateDirectory(dirname(path));
       try {
-        await pipeline(content, createWriteStream(path, { flags: 'wx', flush: true }));
+        await pipeline(content, createWriteStream(path, WRITE_OPTIONS));
         await userDirectory.sync();
         return key;
       } catch (error) {

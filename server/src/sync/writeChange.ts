@@ -1,5 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Database, Transaction } from '../database/client.js';
+import { cachePreparedQuery } from '../database/preparedQuery.js';
 import { users } from '../database/schema.js';
 import { ApiError } from '../http/errors.js';
 
@@ -9,6 +10,15 @@ export interface Change {
   changeNumber: number;
   cursorEpoch: number;
 }
+
+const getIncrementQuery = cachePreparedQuery((database) =>
+  database
+    .update(users)
+    .set({ changeCounter: sql`${users.changeCounter} + 1` })
+    .where(eq(users.id, sql.placeholder('userId')))
+    .returning({ changeNumber: users.changeCounter, cursorEpoch: users.cursorEpoch })
+    .prepare('increment_change_counter'),
+);
 
 /**
  * Runs `write` in a transaction that first increments the user's change counter. The row lock
@@ -20,11 +30,7 @@ export function writeChange<Result>(
   write: (change: Change) => Promise<Result>,
 ): Promise<Result> {
   return database.transaction(async (transaction) => {
-    const [counter] = await transaction
-      .update(users)
-      .set({ changeCounter: sql`${users.changeCounter} + 1` })
-      .where(eq(users.id, userId))
-      .returning({ changeNumber: users.changeCounter, cursorEpoch: users.cursorEpoch });
+    const [counter] = await getIncrementQuery(transaction).execute({ userId });
     if (!counter) throw new ApiError('unauthorized', 'The account was deleted');
     return write({ transaction, userId, ...counter });
   });
