@@ -19,16 +19,16 @@ export function createRouter(routes: Route[], dependencies: Dependencies): Route
     router[route.method](expressPath, async (request, response) => {
       const signal = createDisconnectSignal(response);
       const session = await authorizeRequest(route, request, dependencies);
-      const runHandler = async (): Promise<unknown> => {
+      const handleRequest = async (): Promise<void> => {
         const params = route.params ? parseInput(route.params, request.params) : {};
         const query = route.query ? parseInput(route.query, request.query) : {};
         const body = await parseBody(route, request, response);
         const clientAddress = request.ip ?? '';
-        return route.handle({ params, query, body, session, clientAddress, signal }, dependencies);
+        const routeRequest = { params, query, body, session, clientAddress, signal };
+        await sendOutput(route, await route.handle(routeRequest, dependencies), response);
       };
       try {
-        const output = await (route.isRelay ? runRelayTask(runHandler) : runHandler());
-        await sendOutput(route, output, response);
+        await (route.isRelay ? runRelayTask(handleRequest) : handleRequest());
       } finally {
         // Discards a body that the handler did not read, so that the client can finish sending.
         request.unpipe().resume();

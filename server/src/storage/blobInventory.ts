@@ -47,7 +47,11 @@ export function createBlobInventory(rootDirectory: string): BlobInventory {
 
     async markBlob(key, markedAt) {
       const mark = await open(getMarkPath(key), 'w').catch(ignoreMissingFile);
-      await mark?.utimes(markedAt, markedAt).finally(() => mark.close());
+      try {
+        await mark?.utimes(markedAt, markedAt);
+      } finally {
+        await mark?.close();
+      }
     },
 
     async unmarkBlob(key) {
