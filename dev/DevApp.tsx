@@ -3,18 +3,20 @@ import { StyleSheet, View } from 'react-native';
 import { AppRoot } from '@/AppRoot';
 import { colors } from '@/constants/theme';
 import { createDevDependencies } from './devDependencies';
-import { devSettings } from './devSettings';
+import { getDevSettings } from './devSettings';
 import { DevMenu } from './menu/DevMenu';
 
 const MAX_PHONE_WIDTH = 480;
 
-const dependencies = createDevDependencies(devSettings.apiUrl);
+const dependencies = createDevDependencies();
 
 export function DevApp(): ReactNode {
   return (
     <View style={styles.window}>
       <View style={styles.phone}>
-        <AppRoot dependencies={dependencies}>{devSettings.isMenuVisible && <DevMenu />}</AppRoot>
+        <AppRoot dependencies={dependencies}>
+          {getDevSettings().isMenuVisible && <DevMenu />}
+        </AppRoot>
       </View>
     </View>
   );

@@ -3,11 +3,13 @@ import { createServerBilling } from '@/services/billing/serverBilling';
 import type { Dependencies } from '@/services/dependencies';
 import { createDeviceDependencies } from '@/services/device/deviceDependencies';
 import { browserAdapters } from './browser/adapters';
+import { getDevSettings } from './devSettings';
 
-export function createDevDependencies(apiUrl: string): Dependencies {
+export function createDevDependencies(): Dependencies {
   return {
-    ...createDeviceDependencies(apiUrl),
+    ...createDeviceDependencies(getDevSettings().apiUrl),
     ...(Platform.OS === 'web' && browserAdapters),
+    clock: { getCurrentTime: () => new Date(Date.now() + getDevSettings().clockOffsetMs) },
     createBilling: createServerBilling,
     crashReporter: { reportError: (error) => console.error(error) },
   };

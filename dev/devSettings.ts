@@ -4,6 +4,8 @@ import { Platform } from 'react-native';
 interface DevSettings {
   apiUrl: string;
   isMenuVisible: boolean;
+  /** Added to the real time. */
+  clockOffsetMs: number;
 }
 
 declare global {
@@ -18,8 +20,11 @@ function getServerHostname(): string {
     : new URL(`http://${Constants.expoConfig?.hostUri}`).hostname;
 }
 
-export const devSettings: DevSettings = {
-  apiUrl: `http://${getServerHostname()}:${process.env.EXPO_PUBLIC_SERVER_PORT ?? 4000}`,
-  isMenuVisible: true,
-  ...globalThis.longhandDevSettings,
-};
+export function getDevSettings(): DevSettings {
+  return {
+    apiUrl: `http://${getServerHostname()}:${process.env.EXPO_PUBLIC_SERVER_PORT ?? 4000}`,
+    isMenuVisible: true,
+    clockOffsetMs: 0,
+    ...globalThis.longhandDevSettings,
+  };
+}

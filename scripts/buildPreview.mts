@@ -1,4 +1,4 @@
 import { copyCanvasKit, runExpo } from './expo.mjs';
 
 copyCanvasKit();
-runExpo(['export', 'dev', '--platform', 'web', '--output-dir', 'dist']);
+runExpo(['export', '--platform', 'web', '--output-dir', 'dist', 'dev']);

@@ -32,7 +32,7 @@ export async function dropDatabase(databaseUrl: string): Promise<void> {
   });
 }
 
-async function useMaintenanceClient(
+export async function useMaintenanceClient(
   databaseUrl: string,
   runQueries: (client: pg.Client) => Promise<void>,
 ): Promise<void> {

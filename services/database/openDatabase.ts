@@ -36,7 +36,8 @@ export async function openDatabase(
 }
 
 function createQueryBuilder(runQuery: SqliteConnection['runQuery']): Database {
-  return drizzle(async (sql, params) => ({ rows: await runQuery(sql, params) }), {
+  // Drizzle reads `casing` only from the third argument.
+  return drizzle(async (sql, params) => ({ rows: await runQuery(sql, params) }), undefined, {
     casing: 'snake_case',
   });
 }

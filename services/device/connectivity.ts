@@ -1,21 +1,37 @@
-import {
-  addEventListener,
-  configure,
-  refresh,
-  type NetInfoState,
-} from '@react-native-community/netinfo';
+import { addEventListener, configure } from '@react-native-community/netinfo';
+import { createStore } from 'zustand/vanilla';
 import type { Connectivity } from '../dependencies';
 
-/** An undetermined state counts as online, so that launch waits for no probe. */
-function isOnline({ isConnected, isInternetReachable }: NetInfoState): boolean {
-  return isConnected !== false && isInternetReachable !== false;
-}
+const PROBE_TIMEOUT_MS = 10_000;
+const OFFLINE_PROBE_INTERVAL_MS = 5_000;
 
+/**
+ * Online means that our server answers. NetInfo only signals when to probe: its own probe cannot
+ * be awaited, so it cannot tell whether a request failed because the phone is offline.
+ */
 export function createConnectivity(apiUrl: string): Connectivity {
-  // The default probe goes to a Google address.
-  configure({ reachabilityUrl: `${apiUrl}/health`, useNativeReachability: false });
+  const isOnlineStore = createStore(() => true);
+  let probeTimer: ReturnType<typeof setTimeout> | undefined;
+
+  async function checkIsOnline(): Promise<boolean> {
+    const signal = AbortSignal.timeout(PROBE_TIMEOUT_MS);
+    const isOnline = await fetch(`${apiUrl}/health`, { signal }).then(
+      () => true,
+      () => false,
+    );
+    clearTimeout(probeTimer);
+    if (!isOnline) probeTimer = setTimeout(checkIsOnline, OFFLINE_PROBE_INTERVAL_MS);
+    isOnlineStore.setState(isOnline);
+    return isOnline;
+  }
+
+  configure({ reachabilityShouldRun: () => false });
+  addEventListener(() => void checkIsOnline());
   return {
-    checkIsOnline: async () => isOnline(await refresh()),
-    subscribe: (listener) => addEventListener((state) => listener(isOnline(state))),
+    checkIsOnline,
+    subscribe(listener) {
+      listener(isOnlineStore.getState());
+      return isOnlineStore.subscribe(listener);
+    },
   };
 }

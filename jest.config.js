@@ -1,0 +1,33 @@
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@sentry',
+  '@shopify/react-native-skia',
+  '@noble',
+  'uuid',
+];
+
+function createProject(platform) {
+  return {
+    preset: `jest-expo/${platform}`,
+    testMatch: ['**/*.test.tsx'],
+    testEnvironment: '<rootDir>/test/jest/environment.ts',
+    resolver: 'react-native-worklets/jest/resolver',
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/dist/', '<rootDir>/dev/dist/'],
+    transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup.js',
+      '@shopify/react-native-skia/jestSetup.js',
+    ],
+  };
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  maxWorkers: 2,
+  testTimeout: 180_000,
+};

@@ -1,0 +1,5 @@
+import type { LocalAuthentication } from '@/services/lock/localAuthentication';
+
+export function createLocalAuthentication(): LocalAuthentication {
+  return { authenticateUser: async () => 'success' };
+}

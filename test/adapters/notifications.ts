@@ -1,0 +1,5 @@
+import type { Notifications } from '@/services/reminder/notifications';
+
+export function createNotifications(): Notifications {
+  return { getPermission: async () => 'undetermined' };
+}

@@ -1,0 +1,14 @@
+import type { TemporaryFiles } from '@/services/dependencies';
+import type { Sharing } from '@/services/export/sharing';
+
+export function createSharing(
+  temporaryFiles: TemporaryFiles,
+): Sharing & { archivesByName: Map<string, Uint8Array> } {
+  const archivesByName = new Map<string, Uint8Array>();
+  return {
+    archivesByName,
+    async shareArchive(uri, fileName) {
+      archivesByName.set(fileName, await temporaryFiles.readFile(uri));
+    },
+  };
+}
