@@ -49,15 +49,16 @@ export function traceStrokes(pixels: Buffer): Stroke[] {
   for (const startOffset of unvisitedOffsets) {
     const points: Point[] = [];
     const path = [startOffset];
-    // A depth-first walk, in which the pen also draws the way back.
+    let drawnPointCount = 1;
+    // A depth-first walk. The pen also draws the way back, except after the last new point.
     for (let offset = path.at(-1); offset !== undefined; offset = path.at(-1)) {
-      unvisitedOffsets.delete(offset);
       points.push(convertToPoint(offset));
+      if (unvisitedOffsets.delete(offset)) drawnPointCount = points.length;
       const step = neighborSteps.find((candidate) => unvisitedOffsets.has(offset + candidate));
       if (step === undefined) path.pop();
       else path.push(offset + step);
     }
-    strokes.push({ ...FINELINER, points });
+    strokes.push({ ...FINELINER, points: points.slice(0, drawnPointCount) });
   }
   return strokes;
 }

@@ -69,7 +69,7 @@ function drawPaths(paths: string, { left, top, right, bottom }: Bounds): Promise
   const scale = Math.min(1, MAX_EDGE_PIXELS / Math.max(width, height));
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${left} ${top} ${width} ${height}"
     width="${Math.round(width * scale)}" height="${Math.round(height * scale)}"
-    fill="none" stroke-linecap="round" stroke-linejoin="bevel">${paths}</svg>`;
+    fill="none" stroke-linecap="round" stroke-linejoin="round">${paths}</svg>`;
   // `unlimited` lifts the XML parser's size limit; `parsePage` has bounded the ink.
   const image = sharp(Buffer.from(svg), { unlimited: true });
   return encodePageImage(image.flatten({ background: 'white' }));
