@@ -25,6 +25,7 @@ const ACCOUNT_LOCKED_CODE = 'E0045';
 const LOGIN_INVALID_CODES = ['E0018', 'E0019', 'E0401'];
 
 const timestampSchema = z.union([z.string(), z.number()]);
+const nonceSchema = z.object({ randomCode: z.string(), timestamp: timestampSchema });
 
 /** Carries a login to its verification step. It holds nothing derived from the password. */
 const challengeSchema = z.object({
@@ -59,10 +60,12 @@ async function submitPassword(
   password: string,
 ): Promise<ConnectResult> {
   const account = { account: email, countryCode: COUNTRY_CODE };
-  const { randomCode, timestamp } = await client.callApi(
-    '/official/user/query/random/code',
-    account,
-    z.object({ randomCode: z.string(), timestamp: timestampSchema }),
+  const nonceResponse = await client.sendRequest('/official/user/query/random/code', account);
+  assertLoginAccepted(nonceResponse);
+  const { randomCode, timestamp } = parseSuccessBody(
+    nonceSchema,
+    nonceResponse,
+    'the nonce request',
   );
   const response = await client.sendRequest('/official/user/account/login/new', {
     ...account,
@@ -73,10 +76,8 @@ async function submitPassword(
     loginMethod: '1',
     language: 'en',
   });
-  const refusalCode = getRefusalCode(response);
-  if (refusalCode === VERIFICATION_REQUIRED_CODE) return requestCode(client, { email, timestamp });
-  if (refusalCode && LOGIN_INVALID_CODES.includes(refusalCode)) {
-    throw new ApiError('source_login_invalid', 'The cloud refused the e-mail address or password');
+  if (getRefusalCode(response) === VERIFICATION_REQUIRED_CODE) {
+    return requestCode(client, { email, timestamp });
   }
   return finishLogin(client, response);
 }
@@ -132,11 +133,7 @@ async function finishLogin(
   client: SupernoteClient,
   response: CloudResponse,
 ): Promise<ConnectResult> {
-  const refusalCode = getRefusalCode(response);
-  if (refusalCode === ACCOUNT_LOCKED_CODE) {
-    throw new ApiError('source_account_locked', 'The cloud has locked the account');
-  }
-  if (refusalCode !== undefined) throw createProtocolError('the login request');
+  assertLoginAccepted(response);
   const login = parseSuccessBody(
     z.object({ token: z.string().nullish() }),
     response,
@@ -147,4 +144,16 @@ async function finishLogin(
     ? login
     : await client.callApi('/user/query/token', {}, z.object({ token: headerValueSchema }));
   return { status: 'connected', credentials: encodeOpaqueValue({ accessToken: token }) };
+}
+
+function assertLoginAccepted(response: CloudResponse): void {
+  const refusalCode = getRefusalCode(response);
+  if (refusalCode === undefined) return;
+  if (refusalCode === ACCOUNT_LOCKED_CODE) {
+    throw new ApiError('source_account_locked', 'The cloud has locked the account');
+  }
+  if (LOGIN_INVALID_CODES.includes(refusalCode)) {
+    throw new ApiError('source_login_invalid', 'The cloud refused the e-mail address or password');
+  }
+  throw createProtocolError('the login request');
 }
