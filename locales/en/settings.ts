@@ -1,1 +1,3 @@
-export const settings = {};
+import { languageNames } from './languageNames';
+
+export const settings = { languageNames };
