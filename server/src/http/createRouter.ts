@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
+import { setImmediate } from 'node:timers/promises';
 import { Router, type Request, type Response } from 'express';
 import { authenticateSession, type Session } from '../auth/sessions.js';
 import type { Dependencies } from '../dependencies.js';
@@ -64,8 +65,13 @@ async function sendOutput(route: Route, output: unknown, response: Response): Pr
     await pipeline(output, response.type('application/octet-stream'));
   } else if (route.isRelay) {
     // Serializing many page images at once would block the event loop.
-    await pipeline(stringifyInChunks(output as object), response.type('json'));
+    await pipeline(stringifyInChunks(output as object), deferChunks, response.type('json'));
   } else {
     response.json(output);
   }
+}
+
+/** Writes to a fast client complete synchronously, so other requests would get no turn. */
+async function* deferChunks(chunks: Iterable<string>): AsyncGenerator<string> {
+  for (const chunk of chunks) yield await setImmediate(chunk);
 }
