@@ -17,6 +17,9 @@ export function RootStack({ phase }: { phase: AppPhase }): ReactNode {
         <Stack.Screen name="welcome" />
         <Stack.Screen name="auth/open" />
       </Stack.Protected>
+      <Stack.Protected guard={phase === 'accountDeleted'}>
+        <Stack.Screen name="account-deleted" />
+      </Stack.Protected>
       <Stack.Protected guard={phase === 'keySetup'}>
         <Stack.Screen name="key-setup" />
       </Stack.Protected>

@@ -8,47 +8,54 @@ import { CURRENT_USER, getSecretKey, readContentKey, writeContentKey } from './a
 import { setSessionState, type Account, type Session, type SessionState } from './sessionState';
 
 /** Derives the session state from what the phone has stored. Does not use the network. */
-export async function loadSession(session: Session): Promise<void> {
-  await closeSession(session);
-  try {
-    setSessionState(session, await readSessionState(session));
-  } catch (error) {
-    session.dependencies.crashReporter.reportError(error);
-    setSessionState(session, { status: 'storageUnavailable' });
-  }
+export function loadSession(session: Session): Promise<void> {
+  return runTransition(session, () => readSessionState(session));
 }
 
 /** Stops the account's requests and jobs, and leaves everything that is stored. */
-export async function closeSession(session: Session): Promise<void> {
-  const state = session.state.getState();
-  setSessionState(session, { status: 'loading' });
-  if ('account' in state) state.account.abortRequests();
-  if ('journal' in state) await state.journal.close();
+export function closeSession(session: Session): Promise<void> {
+  return runTransition(session, async () => ({ status: 'loading' }));
 }
 
-export async function startSession(
+export function startSession(session: Session, sessionToken: string, user: User): Promise<void> {
+  const { dependencies } = session;
+  return runTransition(session, async () => {
+    await dependencies.secretStore.setItem(getSecretKey('sessionToken', user.id), sessionToken);
+    await writePreference(dependencies, CURRENT_USER, user);
+    return readSessionState(session);
+  });
+}
+
+/** Removes the account's key, journal and session from this phone. */
+export function eraseLocalAccount(
   session: Session,
-  sessionToken: string,
-  user: User,
+  userId: string,
+  reason?: 'accountDeleted',
 ): Promise<void> {
   const { dependencies } = session;
-  await dependencies.secretStore.setItem(getSecretKey('sessionToken', user.id), sessionToken);
-  await writePreference(dependencies, CURRENT_USER, user);
-  await loadSession(session);
-}
-
-/** Removes the account's session, key and journal from this phone. */
-export async function eraseLocalAccount(session: Session, userId: string): Promise<void> {
-  const { dependencies } = session;
-  await closeSession(session);
-  try {
-    await dependencies.secretStore.deleteItem(getSecretKey('sessionToken', userId));
+  return runTransition(session, async () => {
     await dependencies.secretStore.deleteItem(getSecretKey('contentKey', userId));
     await deleteLocalJournal(dependencies, userId);
+    await dependencies.secretStore.deleteItem(getSecretKey('sessionToken', userId));
     await writePreference(dependencies, CURRENT_USER, null);
-  } finally {
-    await loadSession(session);
-  }
+    return reason ? { status: reason } : readSessionState(session);
+  });
+}
+
+/** Closes the current state, then enters the one that `getNextState` resolves with. */
+function runTransition(session: Session, getNextState: () => Promise<SessionState>): Promise<void> {
+  return session.mutex.runExclusive(async () => {
+    const state = session.state.getState();
+    setSessionState(session, { status: 'loading' });
+    try {
+      if ('account' in state) state.account.abortRequests();
+      if ('journal' in state) await state.journal.close();
+      setSessionState(session, await getNextState());
+    } catch (error) {
+      session.dependencies.crashReporter.reportError(error);
+      setSessionState(session, { status: 'storageUnavailable' });
+    }
+  });
 }
 
 async function readSessionState(session: Session): Promise<SessionState> {
@@ -59,7 +66,7 @@ async function readSessionState(session: Session): Promise<SessionState> {
     dependencies.secretStore.getItem(getSecretKey('sessionToken', user.id)),
     readContentKey(dependencies, user.id),
   ]);
-  if (!sessionToken) return { status: 'signedOut' };
+  if (!sessionToken) return { status: 'signedOut', lastEmail: user.email, hasSessionExpired: true };
   const account = createAccount(session, sessionToken, user);
 
   if (user.keyCheck === null) {
@@ -83,15 +90,28 @@ function createAccount(session: Session, sessionToken: string, user: User): Acco
     signal: controller.signal,
     onUnauthorized() {
       if (controller.signal.aborted) return;
-      expireSession(session, user.id).catch(dependencies.crashReporter.reportError);
+      controller.abort();
+      void expireSession(session, user.id);
     },
   });
-  return { user, api, abortRequests: () => controller.abort() };
+  return {
+    user,
+    api,
+    abortRequests: () => controller.abort(),
+    async revokeSession() {
+      const headers = { Authorization: `Bearer ${sessionToken}` };
+      // The phone deletes the only copy of the token, so a session that is not revoked is unusable.
+      await createApiClient(dependencies)
+        .DELETE('/auth/session', { headers })
+        .catch(() => undefined);
+    },
+  };
 }
 
 /** Keeps the key and the journal, so waiting pages are sent after the next sign-in. */
-async function expireSession(session: Session, userId: string): Promise<void> {
-  await closeSession(session);
-  setSessionState(session, { status: 'signedOut' });
-  await session.dependencies.secretStore.deleteItem(getSecretKey('sessionToken', userId));
+function expireSession(session: Session, userId: string): Promise<void> {
+  return runTransition(session, async () => {
+    await session.dependencies.secretStore.deleteItem(getSecretKey('sessionToken', userId));
+    return readSessionState(session);
+  });
 }
