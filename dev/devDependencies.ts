@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
-import { createServerBilling } from '@/services/billing/serverBilling';
 import type { Dependencies } from '@/services/dependencies';
 import { createDeviceDependencies } from '@/services/device/deviceDependencies';
+import { createFakeBilling } from './billing/fakeBilling';
 import { browserAdapters } from './browser/adapters';
 import { getDevSettings } from './devSettings';
 
@@ -10,7 +10,7 @@ export function createDevDependencies(): Dependencies {
     ...createDeviceDependencies(getDevSettings().apiUrl),
     ...(Platform.OS === 'web' && browserAdapters),
     clock: { getCurrentTime: () => new Date(Date.now() + getDevSettings().clockOffsetMs) },
-    createBilling: createServerBilling,
+    createBilling: (api) => createFakeBilling(api, getDevSettings),
     crashReporter: { reportError: (error) => console.error(error) },
   };
 }

@@ -1,7 +1,8 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
+import { DEFAULT_BILLING_SETTINGS, type FakeBillingSettings } from './billing/fakeBilling';
 
-interface DevSettings {
+interface DevSettings extends FakeBillingSettings {
   apiUrl: string;
   isMenuVisible: boolean;
   /** Added to the real time. */
@@ -9,7 +10,7 @@ interface DevSettings {
 }
 
 declare global {
-  /** Set by the browser tests before the app loads. */
+  /** Overrides from the dev menu and the browser tests. */
   var longhandDevSettings: Partial<DevSettings> | undefined;
 }
 
@@ -25,6 +26,12 @@ export function getDevSettings(): DevSettings {
     apiUrl: `http://${getServerHostname()}:${process.env.EXPO_PUBLIC_SERVER_PORT ?? 4000}`,
     isMenuVisible: true,
     clockOffsetMs: 0,
+    ...DEFAULT_BILLING_SETTINGS,
     ...globalThis.longhandDevSettings,
   };
+}
+
+/** The changes last until the app is reloaded. */
+export function updateDevSettings(changes: Partial<DevSettings>): void {
+  globalThis.longhandDevSettings = { ...globalThis.longhandDevSettings, ...changes };
 }
