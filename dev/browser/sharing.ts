@@ -5,4 +5,5 @@ export const sharing: Sharing = {
   async shareArchive(uri, fileName) {
     Object.assign(document.createElement('a'), { href: uri, download: fileName }).click();
   },
+  retentionMs: 0,
 };

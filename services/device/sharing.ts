@@ -1,5 +1,8 @@
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import type { Sharing } from '../export/sharing';
+
+const ANDROID_RETENTION_MS = 10 * 60_000;
 
 export const sharing: Sharing = {
   shareArchive: (uri, fileName) =>
@@ -8,4 +11,7 @@ export const sharing: Sharing = {
       UTI: 'public.zip-archive',
       dialogTitle: fileName,
     }),
+  // On iOS, `shareAsync` resolves when the chosen activity has finished. On Android it resolves when
+  // the chooser returns, and the receiver has only a content URI, which it may open later.
+  retentionMs: Platform.OS === 'android' ? ANDROID_RETENTION_MS : 0,
 };

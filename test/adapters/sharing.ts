@@ -7,6 +7,7 @@ export function createSharing(
   const archivesByName = new Map<string, Uint8Array>();
   return {
     archivesByName,
+    retentionMs: 0,
     async shareArchive(uri, fileName) {
       archivesByName.set(fileName, await temporaryFiles.readFile(uri));
     },

@@ -1,0 +1,79 @@
+import { listJobs } from '../jobs/jobQueue';
+import type { Journal } from '../journal/types';
+import { writeArchives } from './archives';
+import { listPagesByDate } from './exportedPages';
+import { stageImages } from './stageOriginals';
+import { stageTexts } from './stageTexts';
+import { StagingArea } from './stagingArea';
+import type { ExportContext, ExportProgress, ExportResult } from './types';
+
+const MAX_ARCHIVE_BYTES = 1_900_000_000;
+
+interface ExportOptions {
+  signal: AbortSignal;
+  onProgress?: (progress: ExportProgress) => void;
+  maxArchiveBytes?: number;
+}
+
+/**
+ * Writes the decrypted journal to ZIP files, which the caller must delete with `deleteArchive`.
+ * Resolves with null when `signal` aborts. A cancelled or failed export leaves no file.
+ */
+export async function exportJournal(
+  journal: Journal,
+  { signal, onProgress, maxArchiveBytes = MAX_ARCHIVE_BYTES }: ExportOptions,
+): Promise<ExportResult | null> {
+  const stagingArea = new StagingArea(journal.dependencies.temporaryFiles);
+
+  function assertNotCancelled(): void {
+    if (signal.aborted) throw new Error('The export was cancelled');
+  }
+
+  function reportProgress(progress: ExportProgress): void {
+    assertNotCancelled();
+    onProgress?.(progress);
+  }
+
+  try {
+    const context = { journal, stagingArea, signal, reportProgress, omissions: [] };
+    const result = await runExport(context, maxArchiveBytes);
+    assertNotCancelled();
+    return result;
+  } catch (error) {
+    await stagingArea.deleteAllFiles();
+    if (signal.aborted) return null;
+    throw error;
+  }
+}
+
+async function runExport(context: ExportContext, maxArchiveBytes: number): Promise<ExportResult> {
+  const { journal, omissions } = context;
+  await waitForRunningPull(context);
+  const hasPendingPull = (await listJobs(journal, ['pull'])).length > 0;
+  const exportedAt = journal.dependencies.clock.getCurrentTime();
+
+  const pagesByDate = await listPagesByDate(journal);
+  const pages = [...pagesByDate.values()].flat();
+  await stageImages(context, pages);
+  await stageTexts(context, pagesByDate, { exportedAt, hasPendingPull });
+
+  const archives = await writeArchives(context, exportedAt, maxArchiveBytes);
+  return { archives, pageCount: pages.length, omissions, hasPendingPull };
+}
+
+/** A phone that was just restored has only part of the journal until its first pull ends. */
+function waitForRunningPull({ journal, signal }: ExportContext): Promise<void> {
+  const { state } = journal.jobRunner;
+  return new Promise((resolve) => {
+    const unsubscribe = state.subscribe(resolveUnlessPulling);
+    signal.addEventListener('abort', resolveUnlessPulling);
+    resolveUnlessPulling();
+
+    function resolveUnlessPulling(): void {
+      const isPulling = state.getState().runningJobs.some(({ type }) => type === 'pull');
+      if (isPulling && !signal.aborted) return;
+      unsubscribe();
+      resolve();
+    }
+  });
+}

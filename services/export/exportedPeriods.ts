@@ -1,0 +1,111 @@
+import { and, eq, isNotNull } from 'drizzle-orm';
+import { getMonthRange, listDates, shiftMonth, type IsoDate } from '@/utils/dates';
+import { isReadable, UNREADABLE, type Decrypted } from '../crypto/envelope';
+import { records } from '../database/schema';
+import type { Store } from '../journal/types';
+import {
+  computeAverageEnergy,
+  computeEnergyTrend,
+  computeThemeShifts,
+  countThemes,
+  type ThemeCount,
+  type ThemeShift,
+} from '../reflections/figures';
+import { getDayPeriod, getPeriodRange, PERIOD_RULES, type Period } from '../reflections/periods';
+import { listMirrors, readReflection } from '../reflections/reflectionRecords';
+import type {
+  DailyMirror,
+  MoodLabel,
+  ReflectionByKind,
+  ReflectionKind,
+} from '../reflections/schemas';
+import {
+  getDayMarkdownPath,
+  readExportedPages,
+  type ExportedPage,
+  type PageListing,
+} from './exportedPages';
+import type { ExportContext } from './types';
+
+export type ReportPeriod = Period<'weeklyReport' | 'monthlyOverview'>;
+
+export interface ExportedDay {
+  /** Null for the pages that have no date yet. */
+  date: IsoDate | null;
+  pages: ExportedPage[];
+  mirror: Decrypted<DailyMirror> | null;
+}
+
+export interface ExportedReport extends ReportPeriod {
+  energyByDay: { date: IsoDate; energy: number | null }[];
+  averageEnergy: number | null;
+  themeCounts: ThemeCount[];
+  moodCounts: { moodLabel: MoodLabel; count: number }[];
+  /** Of a month only. */
+  energyTrend?: number;
+  themeShifts?: ThemeShift[];
+  prose: Decrypted<ReflectionByKind[ReportPeriod['kind']]> | null;
+}
+
+export function getReportMarkdownPath({ kind, id }: ReportPeriod): string {
+  return `${kind === 'weeklyReport' ? 'weeks' : 'months'}/${id}.md`;
+}
+
+export async function listMirrorDates({ database }: Store): Promise<IsoDate[]> {
+  const rows = await database
+    .select({ id: records.id })
+    .from(records)
+    .where(and(eq(records.kind, 'dailyMirror'), isNotNull(records.ciphertext)));
+  return rows.map(({ id }) => id);
+}
+
+export async function readExportedDay(
+  context: ExportContext,
+  date: IsoDate | null,
+  listings: PageListing[],
+): Promise<ExportedDay> {
+  const mirror = date === null ? null : await readReflection(context.journal, getDayPeriod(date));
+  if (mirror === UNREADABLE) {
+    context.omissions.push({ path: getDayMarkdownPath(date), reason: 'reflectionUnreadable' });
+  }
+  return { date, pages: await readExportedPages(context, date, listings), mirror };
+}
+
+/** Returns null for a period that has too few written days for a report. */
+export async function readExportedReport(
+  { journal, omissions }: ExportContext,
+  period: ReportPeriod,
+): Promise<ExportedReport | null> {
+  const dateRange = getPeriodRange(period);
+  const { mirrors } = await listMirrors(journal, dateRange);
+  const prose = await readReflection(journal, period);
+  if (prose === UNREADABLE) {
+    omissions.push({ path: getReportMarkdownPath(period), reason: 'reflectionUnreadable' });
+  }
+  const hasFigures = mirrors.length >= PERIOD_RULES[period.kind].minInputCount;
+  if (!hasFigures && !isReadable(prose)) return null;
+
+  const moodLabels = mirrors.map(({ moodLabel }) => moodLabel);
+  const report: ExportedReport = {
+    ...period,
+    energyByDay: listDates(dateRange).map((date) => ({
+      date,
+      energy: mirrors.find((mirror) => mirror.date === date)?.energy ?? null,
+    })),
+    averageEnergy: hasFigures ? computeAverageEnergy(mirrors) : null,
+    themeCounts: countThemes(mirrors),
+    moodCounts: [...new Set(moodLabels)].map((moodLabel) => ({
+      moodLabel,
+      count: moodLabels.filter((label) => label === moodLabel).length,
+    })),
+    prose,
+  };
+  if (period.kind === 'weeklyReport' || !hasFigures) return report;
+
+  const previousMonth = await listMirrors(journal, getMonthRange(shiftMonth(period.id, -1)));
+  return {
+    ...report,
+    energyTrend: computeEnergyTrend(mirrors),
+    themeShifts: computeThemeShifts(mirrors, previousMonth.mirrors),
+  };
+}

@@ -1,0 +1,43 @@
+import { AppError } from '../errors';
+import { loadPageImage } from '../pages/pageImages';
+import type { PageListing } from './exportedPages';
+import type { ExportContext } from './types';
+
+const CONCURRENT_IMAGE_COUNT = 4;
+
+export async function stageImages(context: ExportContext, pages: PageListing[]): Promise<void> {
+  const { journal, signal } = context;
+  for (let index = 0; index < pages.length; index += CONCURRENT_IMAGE_COUNT) {
+    context.reportProgress({ phase: 'images', completedCount: index, totalCount: pages.length });
+    // Every write must have ended before a failure starts the cleanup.
+    const results = await Promise.allSettled(
+      pages
+        .slice(index, index + CONCURRENT_IMAGE_COUNT)
+        .map((page) =>
+          stageOriginal(context, page.imagePath, () =>
+            loadPageImage(journal, page, 'image', { cachesDownload: false, signal }),
+          ),
+        ),
+    );
+    const failure = results.find((result) => result.status === 'rejected');
+    if (failure) throw failure.reason;
+  }
+}
+
+/** A file that cannot be fetched or decrypted becomes an omission; a failed write rejects. */
+async function stageOriginal(
+  { stagingArea, omissions }: ExportContext,
+  path: string,
+  loadContent: () => Promise<Uint8Array>,
+): Promise<void> {
+  let content: Uint8Array;
+  try {
+    content = await loadContent();
+  } catch (error) {
+    if (!(error instanceof AppError)) throw error;
+    const reason = error.code === 'unreadable_record' ? 'fileUnreadable' : 'fileUnavailable';
+    omissions.push({ path, reason });
+    return;
+  }
+  await stagingArea.stageFile(path, content);
+}
