@@ -13,6 +13,8 @@ import type { TabletClouds } from './tabletClouds.js';
 
 const CORRUPT_FILE = Buffer.from('corrupt');
 
+const resetSchema = z.object({ currentTime: z.coerce.date().optional() });
+
 const pageWriteSchema = z.object({
   notebookName: z.string().default('Journal'),
   /** The page to edit, from 1. Without it, a page is added. */
@@ -30,9 +32,10 @@ export function createTabletsRouter({ accounts }: TabletClouds): Router {
     response.json(TEST_LOGINS);
   });
 
-  router.post('/tablets/reset', (_request, response) => {
+  router.post('/tablets/reset', (request, response) => {
+    const { currentTime } = resetSchema.parse(request.body ?? {});
     for (const kind of tabletKindSchema.options) {
-      Object.assign(accounts[kind], createSeededAccount(kind));
+      Object.assign(accounts[kind], createSeededAccount(kind, currentTime));
     }
     response.status(204).end();
   });

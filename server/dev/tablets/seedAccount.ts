@@ -29,17 +29,16 @@ const JOURNAL_ENTRIES: Record<TabletKind, string[]> = {
 const WORK_NOTE = 'Planning meeting\n\nSend the budget to Priya. Book a room for the review.';
 
 /** Returns an account whose "Journal" has a page at noon on each of the three previous days. */
-export function createSeededAccount(kind: TabletKind): FakeAccount {
+export function createSeededAccount(kind: TabletKind, currentTime = new Date()): FakeAccount {
   const account = createEmptyAccount();
   const journal = getOrCreateNotebook(account, 'Journal');
   JOURNAL_ENTRIES[kind].forEach((text, index, entries) => {
-    appendPage(journal, text, getPastNoon(entries.length - index));
+    appendPage(journal, text, getPastNoon(currentTime, entries.length - index));
   });
-  appendPage(getOrCreateNotebook(account, 'Work'), WORK_NOTE, getPastNoon(2));
+  appendPage(getOrCreateNotebook(account, 'Work'), WORK_NOTE, getPastNoon(currentTime, 2));
   return account;
 }
 
-function getPastNoon(dayCount: number): Date {
-  const today = new Date();
+function getPastNoon(today: Date, dayCount: number): Date {
   return new Date(today.getFullYear(), today.getMonth(), today.getDate() - dayCount, 12);
 }
