@@ -7,6 +7,8 @@ import {
   startOfISOWeek,
   subDays,
 } from 'date-fns';
+import { z } from 'zod';
+import { EARLIEST_ENTRY_DATE } from '@/constants/limits';
 
 /** A calendar date without a time zone: `YYYY-MM-DD`. Such strings sort chronologically. */
 export type IsoDate = string;
@@ -17,6 +19,20 @@ export type IsoMonth = string;
 export interface DateRange {
   firstDate: IsoDate;
   lastDate: IsoDate;
+}
+
+const LATEST_ENTRY_DATE = '2999-12-31';
+
+/** Every date that a page can have. */
+export const ENTRY_DATE_RANGE: DateRange = {
+  firstDate: EARLIEST_ENTRY_DATE,
+  lastDate: LATEST_ENTRY_DATE,
+};
+
+/** True for a real calendar date, written as `YYYY-MM-DD`, within `ENTRY_DATE_RANGE`. */
+export function isEntryDate(value: unknown): value is IsoDate {
+  const { data: date } = z.iso.date().safeParse(value);
+  return date !== undefined && date >= EARLIEST_ENTRY_DATE && date <= LATEST_ENTRY_DATE;
 }
 
 /** Returns local midnight of `date`, or of the first day when given a month. */

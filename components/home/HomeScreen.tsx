@@ -1,63 +1,61 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { usePagesOfDate } from '@/hooks/usePages';
-import { useReflection } from '@/hooks/useReflection';
+import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, sizes, spacing } from '@/constants/theme';
+import { useJournalMutation } from '@/hooks/useJournalQuery';
+import { useHomeView } from '@/hooks/useReflection';
 import { useToday } from '@/hooks/useToday';
-import { translate } from '@/locales';
-import { isReadable } from '@/services/crypto/envelope';
-import { getDayPeriod } from '@/services/reflections/periods';
-import { formatDate } from '@/utils/formatDate';
-import { openPage } from '../page/openPage';
-import { PageThumbnail } from '../page/PageThumbnail';
-import { CitationLink } from '../statements/CitationLink';
-import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
-import { EmptyState } from '../ui/EmptyState';
-import { ListRow } from '../ui/ListRow';
+import { refreshJournal } from '@/services/journal/refreshJournal';
+import { AddPageButton } from '../mirror/AddPageButton';
+import { MIRROR_CARD_HEIGHT } from '../mirror/DayStatusCard';
+import { QueryResult } from '../ui/QueryResult';
 import { Screen } from '../ui/Screen';
-import { Text } from '../ui/Text';
+import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
+import { HomeContent } from './HomeContent';
+import { HomeHeader } from './HomeHeader';
 
 export function HomeScreen(): ReactNode {
   const today = useToday();
-  const { data: pages } = usePagesOfDate(today);
-  const mirror = useReflection(getDayPeriod(today)).data?.reflection;
+  const query = useHomeView(today);
+  const refresh = useJournalMutation(refreshJournal);
+  const insets = useSafeAreaInsets();
+  // An empty day has the button in its card.
+  const hasFooter = query.data !== undefined && query.data.today.status !== 'empty';
+
   return (
-    <Screen
-      footer={
-        <Button
-          label={translate('home.addPage')}
-          icon="camera-outline"
-          onPress={() => router.push('/add')}
-        />
-      }
-    >
-      <Text variant="label">{formatDate(today, 'weekdayDayMonth')}</Text>
-      <Text variant="display" role="heading">
-        {translate('home.title')}
-      </Text>
-      {pages?.length === 0 && (
-        <EmptyState
-          icon="document-text-outline"
-          title={translate('home.empty.title')}
-          message={translate('home.empty.message')}
-        />
-      )}
-      {isReadable(mirror) && (
-        <Card variant="accent" onPress={() => router.push(`/day/${today}`)}>
-          <Text variant="label">{translate('home.mirrorLabel')}</Text>
-          <Text color="textSecondary">{mirror.reflection[0]?.text}</Text>
-          <CitationLink label={translate('home.readMirror')} />
-        </Card>
-      )}
-      {pages?.map((page, index) => (
-        <ListRow
-          key={page.id}
-          leading={<PageThumbnail page={page} width={36} />}
-          title={translate('common.pageNumber', { number: index + 1 })}
-          subtitle={translate(`page.statuses.${page.status}`)}
-          onPress={() => openPage(page.id)}
-        />
-      ))}
+    <Screen isScrollable={false} footer={hasFooter && <AddPageButton />}>
+      <ScrollView
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: spacing.md + (hasFooter ? 0 : insets.bottom) },
+        ]}
+        refreshControl={
+          <RefreshControl
+            refreshing={refresh.isPending}
+            onRefresh={() => refresh.mutate()}
+            tintColor={colors.accent}
+            colors={[colors.accent]}
+            progressBackgroundColor={colors.surfaceRaised}
+          />
+        }
+      >
+        <HomeHeader today={today} />
+        <QueryResult
+          query={query}
+          placeholder={
+            <Skeleton>
+              <SkeletonBlock height={MIRROR_CARD_HEIGHT} />
+              <SkeletonBlock height={72} />
+            </Skeleton>
+          }
+        >
+          {(view) => <HomeContent view={view} />}
+        </QueryResult>
+      </ScrollView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: 12, paddingHorizontal: sizes.screenPadding, paddingTop: spacing.xs },
+});

@@ -1,10 +1,29 @@
 export const home = {
   title: 'Today',
   addPage: 'Add page',
+  search: 'Search',
+  settings: 'Settings',
   empty: {
     title: 'No pages yet today',
     message: 'Write as you always do. When you are done, take a photo of the page.',
   },
   mirrorLabel: 'Today’s mirror',
   readMirror: 'Read your mirror',
+  pagesToday: { one: '1 page today', other: '%{count} pages today' },
+  pageStatuses: {
+    reading: { one: 'Reading 1 page…', other: 'Reading %{count} pages…' },
+    waiting: { one: '1 page waiting', other: '%{count} pages waiting' },
+    failed: { one: '1 page could not be read', other: '%{count} pages could not be read' },
+    done: 'See what we read',
+  },
+  pending: {
+    pages: { one: '1 page pending', other: '%{count} pages pending' },
+    pdfs: { one: '1 PDF pending', other: '%{count} PDFs pending' },
+    message: 'See what is left to read',
+  },
+  recentDays: 'Last 7 days',
+  week: 'Week',
+  month: 'Month',
+  journal: 'Journal',
+  tablet: { title: 'Write on a tablet?', message: 'Connect reMarkable or Supernote' },
 };

@@ -4,6 +4,86 @@ export const mirror = {
   reflection: 'Reflection',
   question: 'A question for your next page',
   moodAndEnergy: '%{mood} · Energy %{energy}',
+  previousDay: 'Previous day',
+  nextDay: 'Next day',
+  sourcePageCount: { one: 'From one page', other: 'From %{count} pages' },
+  pageCount: { zero: 'Nothing written', one: 'One page', other: '%{count} pages' },
+  dayWithMood: '%{date}, %{mood}',
+  dayWithoutMirror: '%{date}, no mirror',
+  mood: 'Mood',
+  moodSummary: 'Mood: %{name}, %{score} on a scale from −2 to +2',
+  energy: 'Energy',
+  energySummary: 'Energy: %{name}, %{score}',
+  energyLevels: { spent: 'Spent', low: 'Low', steady: 'Steady', lively: 'Lively', full: 'Full' },
+  pages: 'Pages',
+  pageUnread: 'Not read yet',
+  pageFailed: 'Not read',
+  openPage: 'Open the page',
+  reflectedToday: 'Reflected today at %{time}',
+  reflectedOn: 'Reflected on %{date} at %{time}',
+  pruned: 'This reflection quoted a page that is no longer here, so it was removed too.',
+  updating: 'Updating…',
+  outdated: 'Not up to date',
+  seePlans: 'See plans',
+  reviewPages: 'Review pages',
+  emptyDay: {
+    title: 'No pages on this day',
+    message: 'If you wrote something that day, you can still add it.',
+    readOnlyMessage: 'Your journal stays yours to read. Adding pages needs a subscription.',
+  },
+  futureDay: { title: 'This day is still ahead', message: 'Its page is blank for now.' },
+  invalidDate: {
+    title: 'This day does not exist',
+    message: 'The link may be incomplete. Your journal is untouched.',
+    action: 'Go to today',
+  },
+  disclaimer: {
+    title: 'A mirror, not therapy',
+    message:
+      'Longhand shows you your own words. It can misread them, and it does not diagnose or advise. Tap any line to check it against your page.',
+    action: 'Understood',
+  },
+  statuses: {
+    reading: {
+      title: 'Reading your handwriting',
+      message: 'Your mirror follows once every page is read.',
+    },
+    generating: { title: 'Reflecting on your words', message: 'This takes a moment.' },
+    offline: {
+      title: 'Waiting for a connection',
+      message: 'Your pages are safe on this phone. A new mirror follows when you are back online.',
+    },
+    readOnly: {
+      title: 'Mirrors are paused',
+      message: 'Your pages are safe. A new mirror needs a subscription.',
+    },
+    awaitingDeadline: {
+      title: 'Waiting for a page',
+      message: 'Not every page could be read yet. At 21:00 your mirror is made from the others.',
+    },
+    pagesDelayed: {
+      title: 'This is taking longer',
+      message: 'Your writing is safe, but has not been read yet. Your mirror follows once it is.',
+    },
+    pagesFailed: {
+      title: 'Your writing could not be read',
+      message: 'Nothing was lost. You can have it read again.',
+    },
+    noHandwriting: {
+      title: 'No handwriting found',
+      message: 'A mirror needs your words. Try a closer photo, in even light.',
+    },
+    retrying: {
+      title: 'Your mirror is delayed',
+      message: '%{cause} Your pages are safe, and we will try again.',
+    },
+    failed: { title: 'Your mirror could not be made', message: '%{cause} Your pages are safe.' },
+    unreadable: {
+      title: 'This mirror will not open',
+      message:
+        'Something here cannot be opened on this phone, and was left untouched. Updating Longhand may help.',
+    },
+  },
   moods: {
     drained: 'Drained',
     sad: 'Sad',

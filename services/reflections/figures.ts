@@ -1,6 +1,6 @@
-import { parseIsoDate } from '@/utils/dates';
+import { listDates, parseIsoDate, type DateRange, type IsoDate } from '@/utils/dates';
 import { computeMean, computeSlope } from '@/utils/statistics';
-import type { DailyMirror } from './schemas';
+import type { Citation, DailyMirror, MoodLabel } from './schemas';
 
 export interface ThemeCount {
   theme: string;
@@ -13,8 +13,65 @@ export interface ThemeShift {
   delta: number;
 }
 
+export interface MoodCount {
+  moodLabel: MoodLabel;
+  /** The rounded mean score of the days with this label. */
+  moodScore: number;
+  count: number;
+}
+
+export interface CalendarDay {
+  date: IsoDate;
+  mirror: DailyMirror | null;
+}
+
+export interface ThemeDay {
+  mirror: DailyMirror;
+  citations: Citation[];
+}
+
+/** The figures that a week and a month have in common. */
+export interface Figures {
+  days: CalendarDay[];
+  /** One entry for each of `days`; null for a day without a mirror. */
+  energyByDay: (number | null)[];
+  averageEnergy: number;
+  themeCounts: ThemeCount[];
+  moodCounts: MoodCount[];
+}
+
+export function computeFigures(dateRange: DateRange, mirrors: DailyMirror[]): Figures {
+  const days = listCalendarDays(dateRange, mirrors);
+  return {
+    days,
+    energyByDay: days.map(({ mirror }) => mirror?.energy ?? null),
+    averageEnergy: computeAverageEnergy(mirrors),
+    themeCounts: countThemes(mirrors),
+    moodCounts: countMoods(mirrors),
+  };
+}
+
+export function listCalendarDays(dateRange: DateRange, mirrors: DailyMirror[]): CalendarDay[] {
+  return listDates(dateRange).map((date) => ({
+    date,
+    mirror: mirrors.find((mirror) => mirror.date === date) ?? null,
+  }));
+}
+
+/** Returns the lowest mood first. */
+function countMoods(mirrors: DailyMirror[]): MoodCount[] {
+  return [...new Set(mirrors.map(({ moodLabel }) => moodLabel))]
+    .map((moodLabel) => {
+      const scores = mirrors
+        .filter((mirror) => mirror.moodLabel === moodLabel)
+        .map(({ moodScore }) => moodScore);
+      return { moodLabel, moodScore: Math.round(computeMean(scores)), count: scores.length };
+    })
+    .sort((first, second) => first.moodScore - second.moodScore);
+}
+
 /** Two themes with the same key count as one. */
-export function getThemeKey(theme: string): string {
+function getThemeKey(theme: string): string {
   return theme.normalize('NFC').trim().toLowerCase();
 }
 
@@ -29,6 +86,13 @@ export function countThemes(mirrors: DailyMirror[]): ThemeCount[] {
     }
   }
   return [...countsByKey.values()].sort((first, second) => second.count - first.count);
+}
+
+export function listThemeDays(mirrors: DailyMirror[], theme: string): ThemeDay[] {
+  return mirrors.flatMap((mirror) => {
+    const statement = mirror.themes.find(({ text }) => getThemeKey(text) === getThemeKey(theme));
+    return statement ? { mirror, citations: statement.citations } : [];
+  });
 }
 
 /** Returns the largest change first, and nothing when `previousMirrors` is empty. */

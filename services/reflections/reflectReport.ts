@@ -1,4 +1,3 @@
-import { getMonthRange, shiftMonth } from '@/utils/dates';
 import { readResponse } from '../api/client';
 import type { ApiSchemas } from '../api/types';
 import type { JobDefinition } from '../jobs/jobDefinition';
@@ -13,9 +12,9 @@ import {
 } from './figures';
 import { needsGeneration, readReportInput } from './periodInput';
 import { getPeriodRange, type Period } from './periods';
-import { listMirrors, readReflection } from './reflectionRecords';
+import { listPreviousMonthMirrors, readReflection } from './reflectionRecords';
 import { saveReflection } from './saveReflection';
-import type { DailyMirror } from './schemas';
+import type { DailyMirror, ReportKind } from './schemas';
 
 const MAX_THEME_FIGURE_COUNT = 20;
 
@@ -29,7 +28,7 @@ export const reflectReportJob: JobDefinition = {
   waitsForSameDates: ['renderPdf', 'uploadPage', 'recognizePage', 'checkPeriod', 'reflectDay'],
 
   async run(journal, job) {
-    const period = parseRecordKey<'weeklyReport' | 'monthlyOverview'>(job.targetId);
+    const period = parseRecordKey<ReportKind>(job.targetId);
     const input = await readReportInput(journal, getPeriodRange(period));
     if (!needsGeneration(period, input, await readReflection(journal, period))) return;
 
@@ -64,8 +63,7 @@ async function requestMonthReflection(
   period: Period,
   mirrors: DailyMirror[],
 ): Promise<ApiSchemas['MonthReflection']> {
-  const previousMonth = shiftMonth(period.id, -1);
-  const { mirrors: previousMirrors } = await listMirrors(journal, getMonthRange(previousMonth));
+  const previousMirrors = await listPreviousMonthMirrors(journal, period.id);
   const body = {
     language: getReflectionLanguage(journal),
     mirrors: mirrors.map(summarizeMirror),

@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import type { DateRange } from '@/utils/dates';
+import { getMonthRange, shiftMonth, type DateRange, type IsoMonth } from '@/utils/dates';
 import { isReadable, type Decrypted } from '../crypto/envelope';
 import { records } from '../database/schema';
 import type { Store } from '../journal/types';
@@ -44,4 +44,11 @@ export async function listMirrors(
     .orderBy(records.id);
   const mirrors = rows.map((row) => decryptRecord(keys, row, dailyMirrorSchema)).filter(isReadable);
   return { mirrors, unreadableCount: rows.length - mirrors.length };
+}
+
+export async function listPreviousMonthMirrors(
+  store: Store,
+  month: IsoMonth,
+): Promise<DailyMirror[]> {
+  return (await listMirrors(store, getMonthRange(shiftMonth(month, -1)))).mirrors;
 }

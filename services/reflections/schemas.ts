@@ -60,4 +60,5 @@ export interface ReflectionByKind {
 }
 
 export type ReflectionKind = keyof ReflectionByKind;
+export type ReportKind = Exclude<ReflectionKind, 'dailyMirror'>;
 export type Reflection = ReflectionByKind[ReflectionKind];

@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '@/constants/theme';
+import { useMirrorHaptic } from '@/hooks/useMirrorHaptic';
+import { translate } from '@/locales';
+import type { DayState } from '@/services/reflections/dayState';
+import type { HomeView } from '@/services/reflections/dayViews';
+import { CareCard } from '../help/CareCard';
+import { DayStatusCard } from '../mirror/DayStatusCard';
+import { MoodDots } from '../mirror/MoodDots';
+import { FadeInView } from '../ui/FadeInView';
+import { ListRow } from '../ui/ListRow';
+import { Text } from '../ui/Text';
+import { MirrorCard } from './MirrorCard';
+import { PendingRow } from './PendingRow';
+import { Shortcuts } from './Shortcuts';
+import { TodayPagesRow } from './TodayPagesRow';
+
+export function HomeContent({ view }: { view: HomeView }): ReactNode {
+  const { today } = view;
+  useMirrorHaptic(today);
+  return (
+    <FadeInView style={styles.content}>
+      {today.reflection?.hasCrisisIndicators && <CareCard />}
+      <TodayCard today={today} />
+      <TodayPagesRow today={today} />
+      <View style={styles.recentDays}>
+        <Text variant="label" role="heading">
+          {translate('home.recentDays')}
+        </Text>
+        <MoodDots days={view.recentDays} />
+      </View>
+      <Shortcuts />
+      <PendingRow view={view} />
+      {today.status === 'empty' && !view.hasSource && (
+        <ListRow
+          icon="tablet-portrait-outline"
+          title={translate('home.tablet.title')}
+          subtitle={translate('home.tablet.message')}
+          onPress={() => router.push('/sources')}
+        />
+      )}
+    </FadeInView>
+  );
+}
+
+function TodayCard({ today }: { today: DayState }): ReactNode {
+  return today.reflection ? (
+    <MirrorCard mirror={today.reflection} status={today.status} />
+  ) : (
+    <DayStatusCard day={today} label={translate('home.mirrorLabel')} />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 12 },
+  recentDays: { gap: spacing.sm, marginTop: 12, marginBottom: spacing.xs },
+});

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '@/constants/theme';
+import { translate } from '@/locales';
+import type { DayStatus } from '@/services/reflections/dayState';
+import type { DailyMirror } from '@/services/reflections/schemas';
+import { MIRROR_CARD_HEIGHT } from '../mirror/DayStatusCard';
+import { describeFreshness, describeMoodAndEnergy } from '../mirror/mirrorText';
+import { MoodTag } from '../mirror/MoodTag';
+import { openDay } from '../mirror/openDay';
+import { CitationLink } from '../statements/CitationLink';
+import { Card } from '../ui/Card';
+import { FadeInView } from '../ui/FadeInView';
+import { Paragraph } from '../ui/Paragraph';
+import { Text } from '../ui/Text';
+
+interface Props {
+  mirror: DailyMirror;
+  status: DayStatus;
+}
+
+export function MirrorCard({ mirror, status }: Props): ReactNode {
+  const statement = mirror.reflection[0] ?? mirror.question;
+  const quote = statement?.citations[0]?.quote;
+  return (
+    <Card variant="accent" onPress={() => openDay(mirror.date)} style={styles.card}>
+      <View style={styles.row}>
+        <Text variant="label">{translate('home.mirrorLabel')}</Text>
+        <MoodTag moodScore={mirror.moodScore} label={describeMoodAndEnergy(mirror)} />
+      </View>
+      <FadeInView key={mirror.generatedAt} style={styles.excerpt}>
+        {quote !== undefined && (
+          <Paragraph
+            variant="question"
+            numberOfLines={3}
+            text={translate('common.quoted', { quote })}
+          />
+        )}
+        <Paragraph
+          color="textSecondary"
+          numberOfLines={statement ? 2 : undefined}
+          text={statement?.text ?? translate('mirror.pruned')}
+        />
+      </FadeInView>
+      <View style={styles.row}>
+        <CitationLink label={translate('home.readMirror')} />
+        <Text variant="bodySmall" color="textSecondary" aria-live="polite">
+          {describeFreshness(status)}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { minHeight: MIRROR_CARD_HEIGHT, justifyContent: 'space-between', gap: 10 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  excerpt: { gap: spacing.sm },
+});

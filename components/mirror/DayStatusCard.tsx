@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '@/constants/theme';
+import { translate } from '@/locales';
+import type { DayState } from '@/services/reflections/dayState';
+import { ProsePlaceholder } from '../statements/ProsePlaceholder';
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
+import { EmptyDayCard } from './EmptyDayCard';
+import { describeFailure, isInProgress } from './mirrorText';
+import { StatusAction } from './StatusAction';
+
+/** Every state of a day with pages has this height, so nothing moves when its mirror arrives. */
+export const MIRROR_CARD_HEIGHT = 244;
+
+interface Props {
+  day: DayState;
+  label: string;
+}
+
+/** Explains why a day has no mirror, and offers the next step. */
+export function DayStatusCard({ day, label }: Props): ReactNode {
+  const { status, period, job } = day;
+  if (status === 'current') return null;
+  if (status === 'empty') return <EmptyDayCard date={period.id} />;
+  return (
+    <Card variant="accent" style={styles.card}>
+      <Text variant="label">{label}</Text>
+      <View accessible aria-live="polite" style={styles.texts}>
+        <Text variant="heading">{translate(`mirror.statuses.${status}.title`)}</Text>
+        <Text color="textSecondary">
+          {translate(`mirror.statuses.${status}.message`, { cause: describeFailure(job) })}
+        </Text>
+      </View>
+      {isInProgress(status) && <ProsePlaceholder />}
+      <StatusAction status={status} period={period} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { minHeight: MIRROR_CARD_HEIGHT, gap: 12 },
+  texts: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs },
+});

@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import type { AdjacentDates } from '@/services/reflections/writtenDates';
+import { Pager } from '../calendar/Pager';
+import { Text } from '../ui/Text';
+
+interface Props extends AdjacentDates {
+  title: string;
+  subtitle: string;
+  previousLabel: string;
+  nextLabel: string;
+}
+
+/** The title of a day, week or month. Paging replaces the route's `date` parameter. */
+export function PeriodPager({
+  title,
+  subtitle,
+  previousDate,
+  nextDate,
+  ...labels
+}: Props): ReactNode {
+  return (
+    <Pager
+      {...labels}
+      onPrevious={previousDate ? () => router.setParams({ date: previousDate }) : undefined}
+      onNext={nextDate ? () => router.setParams({ date: nextDate }) : undefined}
+    >
+      <Text variant="title" role="heading" isCentered>
+        {title}
+      </Text>
+      <Text variant="quote" color="textSecondary" isCentered aria-live="polite">
+        {subtitle}
+      </Text>
+    </Pager>
+  );
+}

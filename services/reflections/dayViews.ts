@@ -1,0 +1,66 @@
+import { and, eq, isNotNull } from 'drizzle-orm';
+import { z } from 'zod';
+import { shiftDate, type IsoDate } from '@/utils/dates';
+import { readLocalValue, writeLocalValue } from '../database/localValues';
+import { records } from '../database/schema';
+import { listJobs } from '../jobs/jobQueue';
+import type { Journal, Store } from '../journal/types';
+import { countPendingPages } from '../pages/pageViews';
+import { readDayState, type DayState } from './dayState';
+import { listCalendarDays, type CalendarDay } from './figures';
+import { getPeriodRange } from './periods';
+import { listMirrors } from './reflectionRecords';
+import { findAdjacentWrittenDates, type AdjacentDates } from './writtenDates';
+
+const RECENT_DAY_COUNT = 7;
+const IS_DISCLAIMER_DISMISSED = { key: 'isTherapyDisclaimerDismissed', schema: z.boolean() };
+
+export interface HomeView {
+  today: DayState;
+  recentDays: CalendarDay[];
+  /** Of any date. */
+  pendingPageCount: number;
+  pendingPdfCount: number;
+  hasSource: boolean;
+}
+
+export interface DayView extends DayState, AdjacentDates {
+  /** Whether the user has acknowledged, on this phone, that the app is not therapy. */
+  isDisclaimerDismissed: boolean;
+}
+
+/** Reads everything that Home shows. */
+export async function readHomeView(journal: Journal, today: IsoDate): Promise<HomeView> {
+  const recentRange = { firstDate: shiftDate(today, 1 - RECENT_DAY_COUNT), lastDate: today };
+  return {
+    pendingPageCount: await countPendingPages(journal),
+    pendingPdfCount: (await listJobs(journal, ['renderPdf'])).length,
+    today: await readDayState(journal, today),
+    recentDays: listCalendarDays(recentRange, (await listMirrors(journal, recentRange)).mirrors),
+    hasSource: await hasSourceRecord(journal),
+  };
+}
+
+/** Reads everything that the Daily Mirror shows. */
+export async function readDayView(journal: Journal, date: IsoDate): Promise<DayView> {
+  const state = await readDayState(journal, date);
+  return {
+    ...state,
+    ...(await findAdjacentWrittenDates(journal, getPeriodRange(state.period))),
+    isDisclaimerDismissed: (await readLocalValue(journal, IS_DISCLAIMER_DISMISSED)) ?? false,
+  };
+}
+
+export function dismissDisclaimer(journal: Journal): Promise<void> {
+  return journal.runTransaction((transaction) =>
+    writeLocalValue(transaction, IS_DISCLAIMER_DISMISSED, true),
+  );
+}
+
+async function hasSourceRecord({ database }: Store): Promise<boolean> {
+  const rows = await database
+    .select({ id: records.id })
+    .from(records)
+    .where(and(eq(records.kind, 'source'), isNotNull(records.ciphertext)));
+  return rows.length > 0;
+}
