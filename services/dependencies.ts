@@ -17,7 +17,7 @@ export interface KeyValueStore {
 /** Permanent files, addressed as `<directory>/<name>`. Only ciphertext is written here. */
 export interface FileStore {
   readFile(path: string): Promise<Uint8Array | null>;
-  /** Atomic: after a crash the file is complete or absent. */
+  /** Atomic: after a crash the file is complete or absent. A full disk is `storage_full`. */
   writeFile(path: string, content: Uint8Array): Promise<void>;
   deleteFile(path: string): Promise<void>;
   listFileNames(directory: string): Promise<string[]>;

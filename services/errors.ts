@@ -9,9 +9,17 @@ type LocalErrorCode =
   | 'pdf_too_large'
   | 'storage_full'
   | 'unknown_error'
-  | 'unreadable_record';
+  | 'unreadable_record'
+  | 'upload_rejected';
 
 export type ErrorCode = ApiErrorCode | LocalErrorCode;
+
+/** The server refuses the request as it is, so repeating it cannot help. */
+export const REJECTION_ERROR_CODES: ErrorCode[] = [
+  'body_too_large',
+  'invalid_request',
+  'unsupported_media_type',
+];
 
 /** An expected failure. Screens choose their text by `code`; `message` is for developers. */
 export class AppError extends Error {

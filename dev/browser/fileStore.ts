@@ -1,5 +1,6 @@
 import { del, delMany, get, keys, set } from 'idb-keyval';
 import type { FileStore } from '@/services/dependencies';
+import { AppError } from '@/services/errors';
 
 async function listPaths(directory: string): Promise<string[]> {
   return (await keys<string>()).filter((path) => path.startsWith(`${directory}/`));
@@ -7,7 +8,11 @@ async function listPaths(directory: string): Promise<string[]> {
 
 export const fileStore: FileStore = {
   readFile: async (path) => (await get<Uint8Array>(path)) ?? null,
-  writeFile: (path, content) => set(path, content),
+  writeFile: (path, content) =>
+    set(path, content).catch((error: unknown) => {
+      const isQuotaExceeded = error instanceof DOMException && error.name === 'QuotaExceededError';
+      throw isQuotaExceeded ? new AppError('storage_full', error.message) : error;
+    }),
   deleteFile: (path) => del(path),
   listFileNames: async (directory) =>
     (await listPaths(directory)).map((path) => path.slice(directory.length + 1)),

@@ -55,7 +55,8 @@ export async function readResponse<Data>(request: Promise<ApiResult<Data>>): Pro
 
   const { status, headers } = response;
   const retryAfterSeconds = Number(headers.get('Retry-After')) || null;
-  throw new AppError(error?.code ?? 'internal_error', error?.message ?? `HTTP status ${status}`, {
+  const code = error?.code ?? (status === 413 ? 'body_too_large' : 'internal_error');
+  throw new AppError(code, error?.message ?? `HTTP status ${status}`, {
     status,
     retryAfterSeconds,
   });

@@ -2,6 +2,7 @@
 import { gcm } from '@noble/ciphers/aes.js';
 import { concatBytes, managedNonce, utf8ToBytes } from '@noble/ciphers/utils.js';
 import { Buffer } from 'buffer';
+import { LRUCache } from 'lru-cache';
 import type { z } from 'zod';
 import type { RecordKind } from '../api/types';
 import type { ImageCipher } from '../dependencies';
@@ -9,6 +10,12 @@ import { AppError } from '../errors';
 import type { JournalKeys } from './keys';
 
 const FORMAT_VERSION = 1;
+/** Enough for the pages and mirrors of the open screens, which are read again after each commit. */
+const MAX_CACHED_PLAINTEXT_COUNT = 300;
+
+type PlaintextCache = LRUCache<string, { ciphertext: string; plaintext: string }>;
+
+const plaintextCaches = new WeakMap<JournalKeys, PlaintextCache>();
 
 /** Authenticated with the content, so one object cannot be substituted for another. */
 export interface ObjectName {
@@ -38,9 +45,7 @@ export function decryptJson<Value>(
   schema: z.ZodType<Value>,
 ): Decrypted<Value> {
   try {
-    const cipher = managedNonce(gcm)(keys.encryptionKey, encodeAssociatedData(keys, name));
-    const plaintext = cipher.decrypt(removeFormatVersion(Buffer.from(ciphertext, 'base64')));
-    return schema.parse(JSON.parse(Buffer.from(plaintext).toString('utf8')));
+    return schema.parse(JSON.parse(decryptText(keys, name, ciphertext)));
   } catch {
     return UNREADABLE;
   }
@@ -68,6 +73,21 @@ export async function decryptFile(
     .catch(() => {
       throw new AppError('unreadable_record', `Decryption of ${name.kind} ${name.id} failed`);
     });
+}
+
+function decryptText(keys: JournalKeys, name: ObjectName, ciphertext: string): string {
+  const cache: PlaintextCache =
+    plaintextCaches.get(keys) ?? new LRUCache({ max: MAX_CACHED_PLAINTEXT_COUNT });
+  plaintextCaches.set(keys, cache);
+  const cacheKey = `${name.kind}/${name.id}`;
+  const entry = cache.get(cacheKey);
+  if (entry?.ciphertext === ciphertext) return entry.plaintext;
+
+  const cipher = managedNonce(gcm)(keys.encryptionKey, encodeAssociatedData(keys, name));
+  const bytes = cipher.decrypt(removeFormatVersion(Buffer.from(ciphertext, 'base64')));
+  const plaintext = Buffer.from(bytes).toString('utf8');
+  cache.set(cacheKey, { ciphertext, plaintext });
+  return plaintext;
 }
 
 function encodeAssociatedData({ userId }: JournalKeys, { kind, id }: ObjectName): Uint8Array {

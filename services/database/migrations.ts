@@ -20,6 +20,7 @@ const MIGRATIONS = [
     block_reason TEXT,
     batch_id TEXT,
     is_undated INTEGER NOT NULL,
+    is_unconfirmed INTEGER NOT NULL DEFAULT 0,
     transcript TEXT
   );
   CREATE INDEX pages_entry_date ON pages (entry_date, created_at, id);
@@ -28,13 +29,27 @@ const MIGRATIONS = [
   CREATE INDEX pages_unfinished ON pages (id)
     WHERE status <> 'done' OR is_image_unsent OR block_reason IS NOT NULL;
 
-  CREATE TABLE page_tombstones (id TEXT PRIMARY KEY NOT NULL);
+  CREATE TABLE page_tombstones (
+    id TEXT PRIMARY KEY NOT NULL,
+    is_unconfirmed INTEGER NOT NULL DEFAULT 0
+  );
+
+  CREATE TABLE image_files (
+    path TEXT PRIMARY KEY NOT NULL,
+    page_id TEXT NOT NULL,
+    content_hash TEXT NOT NULL,
+    variant TEXT NOT NULL,
+    byte_count INTEGER NOT NULL,
+    used_at INTEGER NOT NULL
+  );
+  CREATE INDEX image_files_usage ON image_files (variant, used_at, byte_count);
 
   CREATE TABLE records (
     kind TEXT NOT NULL,
     id TEXT NOT NULL,
     version INTEGER NOT NULL,
     is_unsent INTEGER NOT NULL,
+    is_unconfirmed INTEGER NOT NULL DEFAULT 0,
     ciphertext TEXT,
     base_ciphertext TEXT,
     PRIMARY KEY (kind, id)

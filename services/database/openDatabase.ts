@@ -1,7 +1,11 @@
 import { Mutex } from 'async-mutex';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import { AppError } from '../errors';
 import type { SqliteConnection, SqliteDatabases } from './connection';
 import { migrateDatabase } from './migrations';
+
+/** SQLite's text for SQLITE_FULL. The native modules pass on no result code. */
+const DISK_FULL_MESSAGE = 'database or disk is full';
 
 export type Database = SqliteRemoteDatabase;
 
@@ -54,6 +58,12 @@ async function commitOrRollBack<Result>(
   } catch (error) {
     // After some errors, such as a full disk, SQLite has already rolled back and ROLLBACK fails.
     await connection.runScript('ROLLBACK').catch(() => undefined);
-    throw error;
+    throw isDiskFullError(error) ? new AppError('storage_full', DISK_FULL_MESSAGE) : error;
   }
+}
+
+/** Drizzle wraps the error of a statement as `cause`. */
+function isDiskFullError(error: unknown): boolean {
+  const cause = error instanceof Error ? error.cause : undefined;
+  return String(cause ?? error).includes(DISK_FULL_MESSAGE);
 }

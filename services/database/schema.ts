@@ -13,11 +13,13 @@ export type JobType =
   | 'reflectDay'
   | 'reflectReport'
   | 'renderPdf'
+  | 'repairImages'
   | 'syncSource'
   | 'uploadPage';
 
 /** Why a page needs a decision from the user. */
-export type BlockReason = 'daily_page_limit' | 'date_required' | 'duplicate_page';
+export type BlockReason =
+  'daily_page_limit' | 'date_required' | 'duplicate_page' | 'upload_rejected';
 
 export const pages = sqliteTable('pages', {
   id: text().primaryKey(),
@@ -44,10 +46,24 @@ export const pages = sqliteTable('pages', {
   batchId: text(),
   /** While set, `entryDate` is provisional and the page belongs to no day. */
   isUndated: integer({ mode: 'boolean' }).notNull().default(false),
+  /** Set after the server was restored from a backup, until its copy has been compared. */
+  isUnconfirmed: integer({ mode: 'boolean' }).notNull().default(false),
 });
 
 export const pageTombstones = sqliteTable('page_tombstones', {
   id: text().primaryKey(),
+  isUnconfirmed: integer({ mode: 'boolean' }).notNull().default(false),
+});
+
+/** A row is written before its file, so every image file has one. */
+export const imageFiles = sqliteTable('image_files', {
+  path: text().primaryKey(),
+  pageId: text().notNull(),
+  contentHash: text().notNull(),
+  variant: text({ enum: ['image', 'thumbnail'] }).notNull(),
+  byteCount: integer().notNull(),
+  /** Unix time in milliseconds. */
+  usedAt: integer().notNull(),
 });
 
 export const records = sqliteTable(
@@ -62,6 +78,7 @@ export const records = sqliteTable(
     isUnsent: integer({ mode: 'boolean' }).notNull().default(false),
     /** While `isUnsent`, the server's content from before the local change. */
     baseCiphertext: text(),
+    isUnconfirmed: integer({ mode: 'boolean' }).notNull().default(false),
   },
   (table) => [primaryKey({ columns: [table.kind, table.id] })],
 );
@@ -92,4 +109,5 @@ export const localValues = sqliteTable('local_values', {
 
 export type PageRow = typeof pages.$inferSelect;
 export type RecordRow = typeof records.$inferSelect;
+export type ImageFile = typeof imageFiles.$inferSelect;
 export type Job = typeof jobs.$inferSelect;

@@ -12,13 +12,21 @@ const OFFLINE_PROBE_INTERVAL_MS = 5_000;
 export function createConnectivity(apiUrl: string): Connectivity {
   const isOnlineStore = createStore(() => true);
   let probeTimer: ReturnType<typeof setTimeout> | undefined;
+  let startedProbeCount = 0;
+  let lastFinishedProbeNumber = 0;
 
   async function checkIsOnline(): Promise<boolean> {
+    startedProbeCount += 1;
+    const probeNumber = startedProbeCount;
     const signal = AbortSignal.timeout(PROBE_TIMEOUT_MS);
     const isOnline = await fetch(`${apiUrl}/health`, { signal }).then(
       () => true,
       () => false,
     );
+    // A probe on the previous network can time out after a later probe has succeeded.
+    if (probeNumber < lastFinishedProbeNumber) return isOnlineStore.getState();
+    lastFinishedProbeNumber = probeNumber;
+
     clearTimeout(probeTimer);
     if (!isOnline) probeTimer = setTimeout(checkIsOnline, OFFLINE_PROBE_INTERVAL_MS);
     isOnlineStore.setState(isOnline);

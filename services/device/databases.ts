@@ -4,6 +4,8 @@ import type { SqliteDatabases, SqliteValue } from '../database/connection';
 export const databases: SqliteDatabases = {
   async openDatabase(name) {
     const database = await openDatabaseAsync(name);
+    // A commit then syncs one file once.
+    await database.execAsync('PRAGMA journal_mode = WAL');
     return {
       async runQuery(sql, params) {
         const statement = await database.prepareAsync(sql);

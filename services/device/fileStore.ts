@@ -1,8 +1,15 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { v4 as generateUuid } from 'uuid';
 import type { FileStore } from '../dependencies';
+import { AppError } from '../errors';
 
 const ROOT_DIRECTORY_NAME = 'journals';
+/** Holds each file until it is complete, so that leftovers are found without listing a journal. */
+const PARTIAL_DIRECTORY_NAME = 'partial';
+/** Both systems refuse writes before the free space that they report reaches zero. */
+const RESERVED_DISK_BYTES = 50 * 1024 * 1024;
+
+let runningWriteCount = 0;
 
 function getFile(path: string): File {
   return new File(Paths.document, ROOT_DIRECTORY_NAME, path);
@@ -12,6 +19,10 @@ function getDirectory(path: string): Directory {
   return new Directory(Paths.document, ROOT_DIRECTORY_NAME, path);
 }
 
+function deleteIfPresent(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
 export const fileStore: FileStore = {
   async readFile(path) {
     const file = getFile(path);
@@ -19,24 +30,33 @@ export const fileStore: FileStore = {
   },
 
   async writeFile(path, content) {
-    const partialFile = getFile(`${path}.${generateUuid()}.partial`);
-    partialFile.create({ intermediates: true });
-    partialFile.write(content);
-    await partialFile.move(getFile(path), { overwrite: true });
+    if (runningWriteCount === 0) deleteIfPresent(getDirectory(PARTIAL_DIRECTORY_NAME));
+    const partialPath = `${PARTIAL_DIRECTORY_NAME}/${generateUuid()}.partial`;
+    runningWriteCount += 1;
+    try {
+      const file = getFile(path);
+      file.parentDirectory.create({ intermediates: true, idempotent: true });
+      const partialFile = getFile(partialPath);
+      partialFile.create({ intermediates: true });
+      partialFile.write(content);
+      await partialFile.move(file, { overwrite: true });
+    } catch (error) {
+      // The native error has no code for a full disk, and iOS localizes its message.
+      const isDiskFull = Paths.availableDiskSpace < content.length + RESERVED_DISK_BYTES;
+      deleteIfPresent(getFile(partialPath));
+      if (isDiskFull) throw new AppError('storage_full', `No space for ${content.length} bytes`);
+      throw error;
+    } finally {
+      runningWriteCount -= 1;
+    }
   },
 
-  async deleteFile(path) {
-    const file = getFile(path);
-    if (file.exists) file.delete();
-  },
+  deleteFile: async (path) => deleteIfPresent(getFile(path)),
 
   async listFileNames(path) {
     const directory = getDirectory(path);
     return directory.exists ? directory.list().map(({ name }) => name) : [];
   },
 
-  async deleteDirectory(path) {
-    const directory = getDirectory(path);
-    if (directory.exists) directory.delete();
-  },
+  deleteDirectory: async (path) => deleteIfPresent(getDirectory(path)),
 };

@@ -15,6 +15,8 @@ export interface JobDefinition {
   requirement: 'none' | 'network' | 'entitlement';
   /** If false, the job fails permanently after the last delay of the retry schedule. */
   retriesIndefinitely: boolean;
+  /** If true, one job of this type runs at a time. */
+  isSerial?: boolean;
   /** The job waits while any job of these types is queued, including one that awaits a retry. */
   waitsForAll?: JobType[];
   /** The job waits while a job of these types is due or running within its date range. */

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNotNull, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { v4 as generateUuid } from 'uuid';
 import type { DateRange } from '@/utils/dates';
 import { jobs, type Job, type JobType } from '../database/schema';
@@ -6,23 +6,35 @@ import type { ErrorCode } from '../errors';
 import type { Store, Transaction } from '../journal/types';
 
 /** Queues a job to run now. Queueing an existing job resets its attempts and runs it again. */
-export async function enqueueJob(
-  { database }: Transaction,
+export function enqueueJob(
+  transaction: Transaction,
   type: JobType,
   targetId: string,
   dateRange?: DateRange,
 ): Promise<void> {
-  const values = {
-    ...dateRange,
-    revision: generateUuid(),
-    attemptCount: 0,
-    runAt: 0,
-    errorCode: null,
-  };
+  return enqueueJobs(transaction, type, [{ targetId, ...dateRange }]);
+}
+
+/** Like `enqueueJob`, with one statement for all `targets`. */
+export async function enqueueJobs(
+  { database }: Transaction,
+  type: JobType,
+  targets: (Pick<Job, 'targetId'> & Partial<DateRange>)[],
+): Promise<void> {
+  if (targets.length === 0) return;
+  const schedule = { attemptCount: 0, runAt: 0, errorCode: null };
   await database
     .insert(jobs)
-    .values({ type, targetId, ...values })
-    .onConflictDoUpdate({ target: [jobs.type, jobs.targetId], set: values });
+    .values(targets.map((target) => ({ ...target, ...schedule, type, revision: generateUuid() })))
+    .onConflictDoUpdate({
+      target: [jobs.type, jobs.targetId],
+      set: {
+        ...schedule,
+        revision: sql`excluded.revision`,
+        firstDate: sql`excluded.first_date`,
+        lastDate: sql`excluded.last_date`,
+      },
+    });
 }
 
 export async function cancelJobs(

@@ -1,10 +1,10 @@
 import { createStore } from 'zustand/vanilla';
-import type { Job } from '../database/schema';
+import type { Job, JobType } from '../database/schema';
 import { getErrorCode, type ErrorCode } from '../errors';
 import type { Journal } from '../journal/types';
 import type { JobDefinition } from './jobDefinition';
 import { resumeJobs } from './jobQueue';
-import { selectNextJob, selectNextRunTime } from './jobSelection';
+import { createJobSelector, type JobSelector } from './jobSelection';
 import { recordFailedRun, runJob } from './runJob';
 
 const MAX_RUNNING_JOB_COUNT = 3;
@@ -22,6 +22,7 @@ export class JobRunner {
 
   private readonly tasks = new Set<Promise<void>>();
   private unsubscribeFunctions: (() => void)[] = [];
+  private selector: JobSelector | undefined;
   private timer: ReturnType<typeof setTimeout> | undefined;
   private isStopped = false;
   private isScheduling = false;
@@ -78,10 +79,11 @@ export class JobRunner {
 
   private async startDueJobs(): Promise<void> {
     const journal = this.getJournal();
+    this.selector ??= createJobSelector(journal, this.definitions);
     while (this.state.getState().runningJobs.length < MAX_RUNNING_JOB_COUNT) {
       const currentTimeMs = journal.dependencies.clock.getCurrentTime().getTime();
-      const job = await selectNextJob(journal, {
-        definitions: this.definitions.filter((definition) => this.isRequirementMet(definition)),
+      const job = await this.selector.selectNextJob({
+        types: this.listStartableTypes(),
         excludedTargetIds: this.state.getState().runningJobs.map(({ targetId }) => targetId),
         currentTimeMs,
       });
@@ -89,7 +91,7 @@ export class JobRunner {
 
       const definition = this.definitions.find(({ type }) => type === job?.type);
       if (!job || !definition) {
-        const nextRunTimeMs = await selectNextRunTime(journal, currentTimeMs);
+        const nextRunTimeMs = await this.selector.selectNextRunTime(currentTimeMs);
         if (nextRunTimeMs !== null) this.setTimer(nextRunTimeMs - currentTimeMs);
         return;
       }
@@ -122,6 +124,14 @@ export class JobRunner {
     return !isOnline;
   }
 
+  private listStartableTypes(): JobType[] {
+    const runningTypes = this.state.getState().runningJobs.map(({ type }) => type);
+    return this.definitions
+      .filter((definition) => this.isRequirementMet(definition))
+      .filter(({ type, isSerial }) => !isSerial || !runningTypes.includes(type))
+      .map(({ type }) => type);
+  }
+
   private isRequirementMet({ requirement }: JobDefinition): boolean {
     if (requirement === 'none') return true;
     if (!this.state.getState().isOnline) return false;
@@ -143,7 +153,8 @@ export class JobRunner {
   private trackTask(run: () => Promise<void>): void {
     const task = run()
       .catch((error: unknown) => {
-        this.getJournal().dependencies.crashReporter.reportError(error);
+        const { crashReporter } = this.getJournal().dependencies;
+        if (getErrorCode(error) !== 'storage_full') crashReporter.reportError(error);
         this.setTimer(MAX_TIMER_DELAY_MS);
       })
       .finally(() => this.tasks.delete(task));

@@ -1,12 +1,12 @@
 import type { Job } from '../database/schema';
-import { AppError } from '../errors';
+import { AppError, getErrorCode } from '../errors';
 
 const MINUTE_MS = 60_000;
 const RETRY_DELAYS_MS = [MINUTE_MS, 5 * MINUTE_MS, 30 * MINUTE_MS];
 const INDEFINITE_RETRY_DELAY_MS = 30 * MINUTE_MS;
 const DEFAULT_PAUSE_SECONDS = 60;
-/** Payment Required and Too Many Requests. */
-const PAUSE_STATUSES = [402, 429];
+/** Unauthorized, Payment Required and Too Many Requests. */
+const PAUSE_STATUSES = [401, 402, 429];
 
 interface FailedRun {
   error: unknown;
@@ -24,8 +24,9 @@ export function getRetrySchedule({
   currentTimeMs,
 }: FailedRun): Pick<Job, 'attemptCount' | 'runAt'> {
   const response = error instanceof AppError ? error.response : undefined;
-  if (response && PAUSE_STATUSES.includes(response.status)) {
-    const pauseSeconds = response.retryAfterSeconds ?? DEFAULT_PAUSE_SECONDS;
+  const isPausedByServer = response !== undefined && PAUSE_STATUSES.includes(response.status);
+  if (isPausedByServer || getErrorCode(error) === 'storage_full') {
+    const pauseSeconds = response?.retryAfterSeconds ?? DEFAULT_PAUSE_SECONDS;
     return { attemptCount, runAt: currentTimeMs + pauseSeconds * 1000 };
   }
 

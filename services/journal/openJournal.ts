@@ -38,8 +38,10 @@ export async function openJournal(
     settings: createStore(() => settings),
     commitCount: createStore(() => 0),
     jobRunner: new JobRunner(() => journal, jobDefinitions),
+    runSilentTransaction: (run) =>
+      runTransaction((transaction) => run({ database: transaction, keys })),
     async runTransaction(run) {
-      const result = await runTransaction((transaction) => run({ database: transaction, keys }));
+      const result = await journal.runSilentTransaction(run);
       journal.commitCount.setState((count) => count + 1);
       return result;
     },

@@ -31,5 +31,7 @@ export interface Journal extends Store {
   jobRunner: JobRunner;
   /** Inside `run`, read and write through `transaction` only; using the journal would deadlock. */
   runTransaction<Result>(run: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  /** For writes that no screen and no job depends on: `commitCount` stays unchanged. */
+  runSilentTransaction: Journal['runTransaction'];
   close(): Promise<void>;
 }

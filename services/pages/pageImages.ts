@@ -1,6 +1,10 @@
 import { readResponse } from '../api/client';
 import { decryptFile, encryptFile } from '../crypto/envelope';
+import { computeKeyedHash, type JournalKeys } from '../crypto/keys';
+import { AppError, getErrorCode } from '../errors';
 import type { Journal } from '../journal/types';
+import { recordImageUse, trimImageCache, writeImageFile } from './imageCache';
+import { findPageRow } from './pageRows';
 
 const IMAGE_VARIANTS = ['image', 'thumbnail'] as const;
 
@@ -18,16 +22,30 @@ function getImagePath({ keys }: Journal, page: ImageOwner, variant: ImageVariant
   return `${keys.userId}/${page.id}.${page.contentHash.slice(0, 16)}.${variant}`;
 }
 
+/**
+ * Returns the `contentHash` of a page whose image is lost. The server holds an empty image for
+ * such a page, which a phone that still has the real one replaces.
+ */
+export function getLostImageHash(keys: JournalKeys, pageId: string): string {
+  return computeKeyedHash(keys, ['lostImage', pageId]);
+}
+
+/** Writes both files or neither. Must not be called inside a transaction. */
 export async function writePageImages(
   journal: Journal,
   page: ImageOwner,
   images: PageImages,
 ): Promise<void> {
-  const { fileStore, imageCipher } = journal.dependencies;
-  for (const variant of IMAGE_VARIANTS) {
-    const name = { kind: variant, id: page.id };
-    const envelope = await encryptFile(imageCipher, journal.keys, name, images[variant]);
-    await fileStore.writeFile(getImagePath(journal, page, variant), envelope);
+  const { imageCipher } = journal.dependencies;
+  try {
+    for (const variant of IMAGE_VARIANTS) {
+      const name = { kind: variant, id: page.id };
+      const envelope = await encryptFile(imageCipher, journal.keys, name, images[variant]);
+      await writeEncryptedImage(journal, page, variant, envelope);
+    }
+  } catch (error) {
+    await deleteUnusedPageImages(journal, page);
+    throw error;
   }
 }
 
@@ -46,7 +64,7 @@ export async function loadPageImage(
   variant: ImageVariant,
   { cachesDownload = true, signal }: { cachesDownload?: boolean; signal?: AbortSignal } = {},
 ): Promise<Uint8Array> {
-  const { fileStore, imageCipher } = journal.dependencies;
+  const { imageCipher } = journal.dependencies;
   const localEnvelope = await readEncryptedImage(journal, page, variant);
   const envelope = localEnvelope ?? (await downloadImage(journal, page.id, variant, signal));
   const jpeg = await decryptFile(
@@ -55,8 +73,19 @@ export async function loadPageImage(
     { kind: variant, id: page.id },
     envelope,
   );
-  if (!localEnvelope && cachesDownload) {
-    await fileStore.writeFile(getImagePath(journal, page, variant), envelope);
+  if (jpeg.length === 0) throw new AppError('not_found', `The image of page ${page.id} is lost`);
+  if (!cachesDownload) return jpeg;
+
+  try {
+    if (!localEnvelope) {
+      await writeEncryptedImage(journal, page, variant, envelope);
+      await trimImageCache(journal);
+    } else if (variant === 'image') {
+      await recordImageUse(journal, getImagePath(journal, page, variant));
+    }
+  } catch (error) {
+    // The image can be shown without being cached.
+    if (getErrorCode(error) !== 'storage_full') throw error;
   }
   return jpeg;
 }
@@ -65,6 +94,23 @@ export async function deletePageImages(journal: Journal, page: ImageOwner): Prom
   for (const variant of IMAGE_VARIANTS) {
     await journal.dependencies.fileStore.deleteFile(getImagePath(journal, page, variant));
   }
+}
+
+/** Deletes the files of `page` unless a committed row refers to them. */
+export async function deleteUnusedPageImages(journal: Journal, page: ImageOwner): Promise<void> {
+  const isInUse = (await findPageRow(journal, page.id))?.contentHash === page.contentHash;
+  if (!isInUse) await deletePageImages(journal, page);
+}
+
+function writeEncryptedImage(
+  journal: Journal,
+  page: ImageOwner,
+  variant: ImageVariant,
+  envelope: Uint8Array,
+): Promise<void> {
+  const path = getImagePath(journal, page, variant);
+  const file = { path, variant, pageId: page.id, contentHash: page.contentHash };
+  return writeImageFile(journal, file, envelope);
 }
 
 async function downloadImage(

@@ -5,6 +5,9 @@ import { cancelJobs, enqueueJob } from '../jobs/jobQueue';
 import type { Transaction } from '../journal/types';
 import { enqueueDayCheck } from '../reflections/periods';
 
+/** A change to only these fields affects no reflection. */
+const SYNC_STATE_FIELDS: (keyof PageRow)[] = ['changeNumber', 'version', 'isUnconfirmed'];
+
 export function enqueuePageJob(
   transaction: Transaction,
   type: JobType,
@@ -27,7 +30,7 @@ export async function updatePageRow(
   const updatedPage = { ...page, ...changes };
   await database.update(pages).set(changes).where(eq(pages.id, page.id));
 
-  if (hasUnsentFields(updatedPage) && !updatedPage.isImageUnsent) {
+  if (hasUnsentFields(updatedPage) && updatedPage.version !== null) {
     await enqueuePageJob(transaction, 'pushPage', updatedPage);
   }
   if (updatedPage.entryDate !== page.entryDate) {
@@ -35,8 +38,15 @@ export async function updatePageRow(
     await database.update(jobs).set(dateRange).where(eq(jobs.targetId, page.id));
     await enqueueDayCheck(transaction, page.entryDate);
   }
-  await enqueueDayCheck(transaction, updatedPage.entryDate);
+  if (affectsDay(page, updatedPage)) await enqueueDayCheck(transaction, updatedPage.entryDate);
   return updatedPage;
+}
+
+function affectsDay(page: PageRow, updatedPage: PageRow): boolean {
+  const fields = Object.keys(page) as (keyof PageRow)[];
+  return fields.some(
+    (field) => page[field] !== updatedPage[field] && !SYNC_STATE_FIELDS.includes(field),
+  );
 }
 
 /** Replaces the page with a tombstone, and returns the row that was removed, if any. */
@@ -45,7 +55,10 @@ export async function deletePageRow(
   pageId: string,
 ): Promise<PageRow | undefined> {
   const { database } = transaction;
-  await database.insert(pageTombstones).values({ id: pageId }).onConflictDoNothing();
+  await database
+    .insert(pageTombstones)
+    .values({ id: pageId })
+    .onConflictDoUpdate({ target: pageTombstones.id, set: { isUnconfirmed: false } });
   const [page] = await database.delete(pages).where(eq(pages.id, pageId)).returning();
   if (page) {
     await cancelJobs(transaction, ['uploadPage', 'recognizePage', 'pushPage'], pageId);

@@ -4,6 +4,7 @@ import { parseRecordKey } from '../records/records';
 import { needsGeneration, readPeriodInput } from './periodInput';
 import {
   enqueuePeriodJob,
+  enqueuePeriodJobs,
   getMonthPeriod,
   getWeekPeriod,
   PERIOD_RULES,
@@ -17,6 +18,8 @@ export const checkPeriodJob: JobDefinition = {
   priority: 'processing',
   requirement: 'none',
   retriesIndefinitely: true,
+  // A restore queues thousands of checks, which must leave room for other jobs and for reads.
+  isSerial: true,
   // During a pull, a mirror can quote pages that have not arrived yet.
   waitsForAll: ['pull'],
 
@@ -33,8 +36,8 @@ export const checkPeriodJob: JobDefinition = {
       }
 
       if (period.kind === 'dailyMirror') {
-        await enqueuePeriodJob(transaction, 'checkPeriod', getWeekPeriod(period.id));
-        await enqueuePeriodJob(transaction, 'checkPeriod', getMonthPeriod(period.id));
+        const reportPeriods = [getWeekPeriod(period.id), getMonthPeriod(period.id)];
+        await enqueuePeriodJobs(transaction, 'checkPeriod', reportPeriods);
       }
     }),
 };

@@ -9,7 +9,7 @@ import {
   type IsoDate,
 } from '@/utils/dates';
 import type { JobType } from '../database/schema';
-import { enqueueJob } from '../jobs/jobQueue';
+import { enqueueJobs } from '../jobs/jobQueue';
 import type { Transaction } from '../journal/types';
 import { formatRecordKey, type RecordKey } from '../records/records';
 import type { ReflectionKind } from './schemas';
@@ -59,7 +59,19 @@ export function enqueuePeriodJob(
   type: JobType,
   period: Period,
 ): Promise<void> {
-  return enqueueJob(transaction, type, formatRecordKey(period), getPeriodRange(period));
+  return enqueuePeriodJobs(transaction, type, [period]);
+}
+
+export function enqueuePeriodJobs(
+  transaction: Transaction,
+  type: JobType,
+  periods: Period[],
+): Promise<void> {
+  const targets = periods.map((period) => ({
+    targetId: formatRecordKey(period),
+    ...getPeriodRange(period),
+  }));
+  return enqueueJobs(transaction, type, targets);
 }
 
 export function enqueueDayCheck(transaction: Transaction, date: IsoDate): Promise<void> {

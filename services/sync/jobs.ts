@@ -3,6 +3,7 @@ import type { JobDefinition } from '../jobs/jobDefinition';
 import { pullJob } from './pull';
 import { pushPageJob } from './pushPage';
 import { pushRecordJob } from './pushRecord';
+import { repairImagesJob } from './repairImages';
 import { uploadPageJob } from './uploadPage';
 
 const deletePageJob: JobDefinition = {
@@ -15,4 +16,11 @@ const deletePageJob: JobDefinition = {
   },
 };
 
-export const syncJobs = [deletePageJob, pullJob, pushPageJob, pushRecordJob, uploadPageJob];
+export const syncJobs = [
+  deletePageJob,
+  pullJob,
+  pushPageJob,
+  pushRecordJob,
+  repairImagesJob,
+  uploadPageJob,
+];

@@ -1,33 +1,40 @@
 import type { ApiPage } from '../api/types';
 import { isReadable, UNREADABLE } from '../crypto/envelope';
 import type { JournalKeys } from '../crypto/keys';
-import { pages, type PageRow } from '../database/schema';
-import { cancelJobs } from '../jobs/jobQueue';
+import type { PageRow } from '../database/schema';
+import { cancelJobs, enqueueJob } from '../jobs/jobQueue';
 import type { Transaction } from '../journal/types';
+import { getLostImageHash } from '../pages/pageImages';
 import { findPageRow, isPageDeleted } from '../pages/pageRows';
-import { updatePageRow } from '../pages/pageWrites';
+import { enqueuePageJob, updatePageRow } from '../pages/pageWrites';
 import { decryptTranscript, encryptTranscript } from '../pages/transcript';
-import { enqueueDayCheck } from '../reflections/periods';
-import { mergeTranscripts } from './mergeTranscripts';
+import { includesEdits, mergeTranscripts } from './mergeTranscripts';
 
-/** Takes each field of the server's copy unless this phone has an unsent change to that field. */
+/**
+ * Merges the server's copy of a page that this phone has or has deleted. Takes each field unless
+ * this phone has an unsent change to it, or a change that the server has lost.
+ */
 export async function mergeServerPage(
   transaction: Transaction,
   serverPage: ApiPage,
 ): Promise<void> {
-  const page = await findPageRow(transaction, serverPage.id);
-  if (!page) {
-    if (await isPageDeleted(transaction, serverPage.id)) return;
-    await transaction.database.insert(pages).values(serverPage);
-    await enqueueDayCheck(transaction, serverPage.entryDate);
+  const { id, changeNumber, createdAt, contentHash, entryDate, status, errorCode } = serverPage;
+  const storedPage = await findPageRow(transaction, id);
+  if (!storedPage) {
+    if (await isPageDeleted(transaction, id)) await enqueueJob(transaction, 'deletePage', id);
     return;
   }
-  if (serverPage.changeNumber <= page.changeNumber) return;
+  if (changeNumber <= storedPage.changeNumber && !storedPage.isUnconfirmed) return;
 
-  const { changeNumber, createdAt, contentHash, entryDate, status, errorCode } = serverPage;
-  const mergedPage = await updatePageRow(transaction, page, {
+  const lostChanges = findLostChanges(transaction.keys, storedPage, serverPage);
+  const page = { ...storedPage, ...lostChanges };
+  const mergedPage = await updatePageRow(transaction, storedPage, {
+    ...lostChanges,
     changeNumber,
     createdAt,
+    isUnconfirmed: false,
+    // The server has the page, so what blocked its first upload no longer applies.
+    ...(page.version === null && { blockReason: null }),
     ...(!page.isImageUnsent && { contentHash }),
     ...(!page.isEntryDateUnsent && { entryDate }),
     ...(!page.isStatusUnsent && { status, errorCode }),
@@ -36,7 +43,29 @@ export async function mergeServerPage(
 
   const hasNewContent =
     mergedPage.transcript !== page.transcript || mergedPage.contentHash !== page.contentHash;
-  if (hasNewContent) await cancelJobs(transaction, ['recognizePage'], page.id);
+  if (hasNewContent) await cancelJobs(transaction, ['recognizePage'], id);
+  if (mergedPage.isImageUnsent && mergedPage.blockReason === null) {
+    await enqueuePageJob(transaction, 'uploadPage', mergedPage);
+  }
+}
+
+/** Returns the unsent flags of the changes that the server had before a backup restore. */
+function findLostChanges(keys: JournalKeys, page: PageRow, serverPage: ApiPage): Partial<PageRow> {
+  const isServerCopyOlder =
+    serverPage.changeNumber < page.changeNumber ||
+    serverPage.version < (page.version ?? 0) ||
+    (serverPage.transcript === null && page.transcript !== null && !page.isTranscriptUnsent);
+  const isLost = (field: keyof ApiPage & keyof PageRow): boolean =>
+    isServerCopyOlder && page[field] !== serverPage[field];
+  const isImageLost =
+    page.contentHash !== serverPage.contentHash &&
+    (isServerCopyOlder || serverPage.contentHash === getLostImageHash(keys, page.id));
+  return {
+    ...(isImageLost && { isImageUnsent: true }),
+    ...(isLost('transcript') && { isTranscriptUnsent: true }),
+    ...(isLost('entryDate') && { isEntryDateUnsent: true }),
+    ...(isLost('status') && page.status !== 'queued' && { isStatusUnsent: true }),
+  };
 }
 
 function mergeTranscriptFields(
@@ -46,17 +75,22 @@ function mergeTranscriptFields(
 ): Partial<PageRow> {
   const { version } = serverPage;
   const serverFields = { version, transcript: serverPage.transcript, isTranscriptUnsent: false };
-  if (!page.isTranscriptUnsent || page.transcript === serverPage.transcript) return serverFields;
+  const localFields = { version, isTranscriptUnsent: true };
+  if (page.transcript === null || page.transcript === serverPage.transcript) return serverFields;
 
   const localTranscript = decryptTranscript(keys, page);
   const serverTranscript = decryptTranscript(keys, serverPage);
   // Keeping the old version makes the server reject the push, so neither text is overwritten.
-  if (serverTranscript === UNREADABLE) return {};
-  if (serverTranscript === null) return { version };
+  if (serverTranscript === UNREADABLE) return page.isTranscriptUnsent ? {} : serverFields;
+  if (serverTranscript === null) return localFields;
   if (!isReadable(localTranscript)) return serverFields;
+  // After a backup restore, a later copy on the server can lack an edit that was already sent.
+  if (!page.isTranscriptUnsent && includesEdits(serverTranscript, localTranscript)) {
+    return serverFields;
+  }
 
   const mergedTranscript = mergeTranscripts(localTranscript, serverTranscript);
   if (mergedTranscript === serverTranscript) return serverFields;
-  if (mergedTranscript === localTranscript) return { version };
-  return { version, transcript: encryptTranscript(keys, page.id, mergedTranscript) };
+  if (mergedTranscript === localTranscript) return localFields;
+  return { ...localFields, transcript: encryptTranscript(keys, page.id, mergedTranscript) };
 }

@@ -3,29 +3,34 @@ import type { ApiRecord } from '../api/types';
 import { isReadable, UNREADABLE } from '../crypto/envelope';
 import { records, type RecordRow } from '../database/schema';
 import type { Transaction } from '../journal/types';
-import { decryptRecord, findRecordRow, writeRecord } from '../records/records';
+import { decryptRecord, findRecordRow, matchRecord, writeRecord } from '../records/records';
 import { enqueuePeriodJob } from '../reflections/periods';
+import { resendRecord } from './resend';
 
 const fieldsSchema = z.record(z.string(), z.unknown());
 
-/** Stores the server's copy. A source keeps its unsent change; any other record is checked. */
+/** Replaces this phone's copy. A source keeps its unsent change; any other record is checked. */
 export async function mergeServerRecord(
   transaction: Transaction,
   serverRecord: ApiRecord,
 ): Promise<void> {
   const { kind, id, version, ciphertext } = serverRecord;
+  const { database } = transaction;
   const row = await findRecordRow(transaction, serverRecord);
-  if (row && version <= row.version) return;
+  if (!row) throw new Error(`Record ${kind}/${id} must be stored before it is merged`);
+  if (row.isUnconfirmed) {
+    if (version < row.version) return resendRecord(transaction, serverRecord);
+    await database.update(records).set({ isUnconfirmed: false }).where(matchRecord(row));
+  }
+  if (version <= row.version) return;
 
-  const values = { version, ciphertext, isUnsent: false, baseCiphertext: null };
-  await transaction.database
-    .insert(records)
-    .values({ kind, id, ...values })
-    .onConflictDoUpdate({ target: [records.kind, records.id], set: values });
-
+  await database
+    .update(records)
+    .set({ version, ciphertext, isUnsent: false, baseCiphertext: null })
+    .where(matchRecord(row));
   if (kind !== 'source') {
     await enqueuePeriodJob(transaction, 'checkPeriod', { kind, id });
-  } else if (row?.isUnsent && row.ciphertext !== ciphertext) {
+  } else if (row.isUnsent && row.ciphertext !== ciphertext) {
     await reapplyLocalChange(transaction, row, serverRecord);
   }
 }

@@ -8,17 +8,19 @@ import { findPageRow } from '../pages/pageRows';
 import { hasUnsentFields, updatePageRow } from '../pages/pageWrites';
 import { mergeServerPage } from './mergePage';
 import { enqueuePull } from './pull';
+import { resendPage } from './resend';
 
 export const pushPageJob: JobDefinition = {
   type: 'pushPage',
   priority: 'sync',
   requirement: 'network',
   retriesIndefinitely: true,
-  waitsForAll: ['deletePage'],
+  // Only a pull detects a restored backup, whose older date a push would take for a change.
+  waitsForAll: ['deletePage', 'pull'],
 
   async run(journal, job) {
     const page = await findPageRow(journal, job.targetId);
-    if (!page || page.isImageUnsent || !hasUnsentFields(page)) return;
+    if (!page || page.version === null || !hasUnsentFields(page)) return;
     try {
       const serverPage = await sendUnsentFields(journal, page);
       await journal.runTransaction((transaction) => recordPush(transaction, serverPage));
@@ -29,6 +31,11 @@ export const pushPageJob: JobDefinition = {
         await journal.runTransaction(enqueuePull);
       } else if (errorCode === 'daily_page_limit') {
         await journal.runTransaction((transaction) => discardEntryDate(transaction, page));
+      } else if (errorCode === 'not_found') {
+        await journal.runTransaction(async (transaction) => {
+          await resendPage(transaction, page.id);
+          await enqueuePull(transaction);
+        });
       } else {
         throw error;
       }

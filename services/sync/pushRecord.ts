@@ -13,7 +13,9 @@ export const pushRecordJob: JobDefinition = {
   requirement: 'network',
   retriesIndefinitely: true,
   // Another phone must not receive a pruned mirror before the page change that caused it.
-  waitsForAll: ['deletePage', 'pushPage'],
+  waitsForAll: ['deletePage', 'pull', 'pushPage'],
+  // Applies to a reflection that is sent again after a backup restore: its pages go first.
+  waitsForSameDates: ['uploadPage'],
 
   async run(journal, job) {
     const row = await findRecordRow(journal, parseRecordKey(job.targetId));
@@ -42,7 +44,8 @@ function sendRecord({ api }: Journal, row: RecordRow): Promise<ApiRecord> {
 async function recordPush(transaction: Transaction, serverRecord: ApiRecord): Promise<void> {
   const { version, ciphertext } = serverRecord;
   const row = await findRecordRow(transaction, serverRecord);
-  if (!row || version < row.version) return;
+  // A pull that overtook the response has replaced the copy that was sent.
+  if (!row?.isUnsent || version < row.version) return;
   const isUnsent = row.ciphertext !== ciphertext;
   await transaction.database
     .update(records)

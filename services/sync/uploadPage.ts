@@ -1,15 +1,17 @@
-import { BYTES_BODY_OPTIONS, readResponse } from '../api/client';
 import type { ApiPage } from '../api/types';
-import type { PageRow } from '../database/schema';
-import { AppError, getErrorCode } from '../errors';
+import { encryptFile } from '../crypto/envelope';
+import type { BlockReason, PageRow } from '../database/schema';
+import { getErrorCode, REJECTION_ERROR_CODES, type ErrorCode } from '../errors';
 import type { JobDefinition } from '../jobs/jobDefinition';
 import { isJobCurrent } from '../jobs/jobQueue';
 import type { Journal, Transaction } from '../journal/types';
-import { readEncryptedImage } from '../pages/pageImages';
+import { trimImageCache } from '../pages/imageCache';
+import { getLostImageHash, readEncryptedImage } from '../pages/pageImages';
 import { findPageRow, getPageRow } from '../pages/pageRows';
 import { enqueuePageJob, updatePageRow } from '../pages/pageWrites';
 import { mergeServerPage } from './mergePage';
 import { enqueuePull } from './pull';
+import { sendImages } from './sendImages';
 
 export const uploadPageJob: JobDefinition = {
   type: 'uploadPage',
@@ -23,15 +25,14 @@ export const uploadPageJob: JobDefinition = {
     const page = await findPageRow(journal, job.targetId);
     if (!page?.isImageUnsent) return;
     try {
-      const serverPage = await sendImages(journal, page);
-      await journal.runTransaction((transaction) => recordUpload(transaction, serverPage));
+      await uploadPage(journal, page);
     } catch (error) {
       const errorCode = getErrorCode(error);
-      if (errorCode === 'duplicate_page' || errorCode === 'daily_page_limit') {
+      const blockReason = getBlockReason(errorCode);
+      if (blockReason) {
         return journal.runTransaction(async (transaction) => {
           if (!(await isJobCurrent(transaction, job))) return;
-          const rejectedPage = await getPageRow(transaction, page.id);
-          await updatePageRow(transaction, rejectedPage, { blockReason: errorCode });
+          await updatePageRow(transaction, await getPageRow(transaction, page.id), { blockReason });
           await enqueuePull(transaction);
         });
       }
@@ -43,34 +44,63 @@ export const uploadPageJob: JobDefinition = {
   },
 };
 
-async function sendImages(journal: Journal, page: PageRow): Promise<ApiPage> {
-  const { id, entryDate, contentHash, sourceKind, createdAt, version } = page;
-  const image = await readEncryptedImage(journal, page, 'image');
-  const thumbnail = await readEncryptedImage(journal, page, 'thumbnail');
-  if (!image) throw new AppError('image_missing', `Page ${id} has no local image file`);
-
-  const path = { id };
-  const query = {
-    entryDate,
-    contentHash,
-    sourceKind,
-    createdAt,
-    baseVersion: version ?? undefined,
-  };
-  const serverPage = await readResponse(
-    journal.api.PUT('/pages/{id}', { ...BYTES_BODY_OPTIONS, params: { path, query }, body: image }),
-  );
-  if (thumbnail) {
-    const options = { ...BYTES_BODY_OPTIONS, params: { path }, body: thumbnail };
-    await readResponse(journal.api.PUT('/pages/{id}/thumbnail', options));
-  }
-  return serverPage;
+function getBlockReason(errorCode: ErrorCode): BlockReason | null {
+  if (errorCode === 'duplicate_page' || errorCode === 'daily_page_limit') return errorCode;
+  return REJECTION_ERROR_CODES.includes(errorCode) ? 'upload_rejected' : null;
 }
 
+async function uploadPage(journal: Journal, page: PageRow): Promise<void> {
+  const image = await readEncryptedImage(journal, page, 'image');
+  const thumbnail = await readEncryptedImage(journal, page, 'thumbnail');
+  if (image) {
+    const serverPage = await sendImages(journal, page, image, thumbnail);
+    await journal.runTransaction((transaction) => recordUpload(transaction, serverPage));
+    await trimImageCache(journal);
+    return;
+  }
+
+  // The server stores text only for a page that it has, so a page without its image is still sent.
+  const serverPage = page.version === null ? await sendEmptyImage(journal, page, thumbnail) : null;
+  await journal.runTransaction(async (transaction) => {
+    await recordLostImage(transaction, page);
+    if (serverPage) await mergeServerPage(transaction, serverPage);
+  });
+}
+
+async function sendEmptyImage(
+  journal: Journal,
+  page: PageRow,
+  thumbnail: Uint8Array | null,
+): Promise<ApiPage> {
+  const { dependencies, keys } = journal;
+  const name = { kind: 'image', id: page.id } as const;
+  const image = await encryptFile(dependencies.imageCipher, keys, name, new Uint8Array());
+  const contentHash = getLostImageHash(keys, page.id);
+  return sendImages(journal, { ...page, contentHash }, image, thumbnail);
+}
+
+/** The image counts as sent only if it has not been replaced since the request. */
 async function recordUpload(transaction: Transaction, serverPage: ApiPage): Promise<void> {
+  const sentPage = await findPageRow(transaction, serverPage.id);
+  if (!sentPage) return;
+  const isImageUnsent = sentPage.contentHash !== serverPage.contentHash;
+  await updatePageRow(transaction, sentPage, { isImageUnsent });
   await mergeServerPage(transaction, serverPage);
-  const page = await findPageRow(transaction, serverPage.id);
-  if (page?.contentHash !== serverPage.contentHash) return;
-  await updatePageRow(transaction, page, { isImageUnsent: false });
-  if (page.status === 'queued') await enqueuePageJob(transaction, 'recognizePage', page);
+
+  const page = await getPageRow(transaction, serverPage.id);
+  const needsRecognition = page.status === 'queued' || page.transcript === null;
+  if (needsRecognition && !isImageUnsent) await enqueuePageJob(transaction, 'recognizePage', page);
+}
+
+/** If the server has an image, the response to the status push restores its `contentHash`. */
+async function recordLostImage(transaction: Transaction, sentPage: PageRow): Promise<void> {
+  const page = await findPageRow(transaction, sentPage.id);
+  if (page?.contentHash !== sentPage.contentHash) return;
+  const isUnreadable = page.transcript === null && page.version === null;
+  await updatePageRow(transaction, page, {
+    contentHash: getLostImageHash(transaction.keys, page.id),
+    isImageUnsent: false,
+    isStatusUnsent: true,
+    ...(isUnreadable && { status: 'failed', errorCode: 'image_missing' }),
+  });
 }

@@ -7,6 +7,7 @@ import { authenticateSession } from '../../src/auth/sessions.js';
 import { rateLimits, sessions, signInRequests, users } from '../../src/database/schema.js';
 import type { Dependencies } from '../../src/dependencies.js';
 import { entitlementSchema, planSchema } from '../../src/entitlement/schemas.js';
+import { expireCursors } from '../../src/sync/expireCursors.js';
 import { createTestSession, setEntitlementStatus } from './testAccounts.js';
 
 const emailRequestSchema = z.object({ email: emailSchema });
@@ -43,6 +44,11 @@ export function createAccountsRouter(dependencies: Dependencies): Router {
 
   router.post('/rate-limits/reset', async (_request, response) => {
     await database.delete(rateLimits);
+    response.status(204).end();
+  });
+
+  router.post('/cursors/expire', async (_request, response) => {
+    await expireCursors(database, dependencies.getCurrentTime());
     response.status(204).end();
   });
 
