@@ -1,17 +1,16 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { readPageDetails, type PageDetails } from '@/services/pages/pageDetails';
 import {
   countPendingPages,
   listPagesOfDate,
   listPendingPages,
-  readPage,
-  type Page,
   type PageSummary,
 } from '@/services/pages/pageViews';
 import type { IsoDate } from '@/utils/dates';
 import { useJournalQuery } from './useJournalQuery';
 
-export function usePage(pageId: string): UseQueryResult<Page | null> {
-  return useJournalQuery(['page', pageId], (journal) => readPage(journal, pageId));
+export function usePage(pageId: string): UseQueryResult<PageDetails | null> {
+  return useJournalQuery(['page', pageId], (journal) => readPageDetails(journal, pageId));
 }
 
 export function usePagesOfDate(date: IsoDate): UseQueryResult<PageSummary[]> {

@@ -10,6 +10,8 @@ interface Props {
   date: IsoDate;
   accessibilityLabel: string;
   fillColor?: string;
+  /** Outlines a day that has pages but no `fillColor`. */
+  hasPages?: boolean;
   isToday?: boolean;
   isDisabled?: boolean;
   onPress: () => void;
@@ -19,6 +21,7 @@ export function DayCircle({
   date,
   accessibilityLabel,
   fillColor,
+  hasPages,
   isToday,
   isDisabled,
   onPress,
@@ -32,7 +35,13 @@ export function DayCircle({
       style={styles.target}
     >
       <View style={[styles.ring, isToday && styles.todayRing]}>
-        <View style={[styles.circle, isFilled && { backgroundColor: fillColor, borderWidth: 0 }]}>
+        <View
+          style={[
+            styles.circle,
+            hasPages && styles.outlined,
+            isFilled && { backgroundColor: fillColor, borderWidth: 0 },
+          ]}
+        >
           <Text
             variant="bodySmall"
             color={isFilled ? 'background' : 'textSecondary'}
@@ -50,6 +59,11 @@ export function DayCircle({
 const styles = StyleSheet.create({
   target: { alignItems: 'center' },
   ring: { padding: 3, borderRadius: radii.pill, borderWidth: 1, borderColor: colors.transparent },
+  outlined: {
+    borderStyle: 'dashed',
+    borderColor: colors.accent,
+    backgroundColor: colors.accentTint,
+  },
   todayRing: { borderColor: colors.accent },
   circle: {
     width: 33,

@@ -1,29 +1,62 @@
-import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
-import { usePage } from '@/hooks/usePages';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+import { spacing } from '@/constants/theme';
 import { translate } from '@/locales';
-import { isReadable } from '@/services/crypto/envelope';
-import { formatDate } from '@/utils/formatDate';
-import { Header } from '../ui/Header';
+import type { PageDetails } from '@/services/pages/pageDetails';
+import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
-import { Section } from '../ui/Section';
-import { Text } from '../ui/Text';
-import { PageThumbnail } from './PageThumbnail';
+import { DateSuggestion } from './DateSuggestion';
+import { PageFooter } from './PageFooter';
+import { PageHeader } from './PageHeader';
+import { PagePager } from './PagePager';
+import { PagePreview } from './PagePreview';
+import { PageRoute } from './PageRoute';
+import { PageStateNotice } from './PageStateNotice';
+import { TranscriptNotices } from './TranscriptNotices';
+import { TranscriptSection } from './TranscriptSection';
 
 export function PageScreen(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const { data: page } = usePage(id);
-  if (!page) return <Screen />;
+  const { quote } = useLocalSearchParams();
   return (
-    <Screen header={<Header title={formatDate(page.entryDate, 'dayMonth')} />}>
-      <PageThumbnail page={page} width={160} />
-      <Section title={translate('page.transcript')}>
-        <Text variant="bodyLarge">
-          {isReadable(page.transcript)
-            ? page.transcript.text
-            : translate(`page.statuses.${page.status}`)}
-        </Text>
-      </Section>
+    <PageRoute>
+      {(page) => (
+        <PageContent key={page.id} page={page} quote={typeof quote === 'string' ? quote : ''} />
+      )}
+    </PageRoute>
+  );
+}
+
+function PageContent({ page, quote }: { page: PageDetails; quote: string }): ReactNode {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const dayButton = !page.isUndated && (
+    <IconButton
+      icon="today-outline"
+      label={translate('page.openDay')}
+      onPress={() => router.push(`/day/${page.entryDate}`)}
+    />
+  );
+  return (
+    <Screen
+      header={<PageHeader page={page} action={dayButton} />}
+      footer={<PageFooter page={page} />}
+      scrollViewRef={scrollViewRef}
+    >
+      <View ref={contentRef} collapsable={false} style={styles.content}>
+        <View>
+          <PagePreview page={page} />
+          <PagePager page={page} />
+        </View>
+        <PageStateNotice page={page} />
+        <TranscriptNotices page={page} />
+        <DateSuggestion page={page} />
+        <TranscriptSection page={page} quote={quote} scrollTarget={{ scrollViewRef, contentRef }} />
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm },
+});

@@ -1,1 +1,22 @@
-export const journal = {};
+export const journal = {
+  title: 'Journal',
+  days: 'Days',
+  chooseMonth: 'Go to a month',
+  moodAndPages: '%{mood} · %{pages}',
+  dayLabel: '%{date}, %{summary}',
+  noPages: 'no pages',
+  noMirror: 'No mirror for this day',
+  emptyTitle: 'Your days will gather here',
+  emptyMessage: 'Add a page, and its day appears with its mood and your own words.',
+  addPage: 'Add page',
+  nothingEarlierTitle: 'Nothing this far back',
+  nothingEarlierMessage: 'Pages from an old notebook can be added under their own dates.',
+  firstDay: 'Your journal begins here.',
+  search: {
+    label: 'Search your handwriting',
+    results: { one: 'Found on 1 page', other: 'Found on %{count} pages' },
+    inProgress: 'Searching older pages',
+    emptyTitle: 'No page says that',
+    emptyMessage: 'Try fewer words, or part of a word. Capitals and accents do not matter.',
+  },
+};

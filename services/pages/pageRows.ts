@@ -28,7 +28,8 @@ export async function listPageIds({ database }: Store, dateRange: DateRange): Pr
   const rows = await database
     .select({ id: pages.id })
     .from(pages)
-    .where(matchPagesInRange(dateRange));
+    .where(matchPagesInRange(dateRange))
+    .orderBy(...PAGE_ORDER);
   return rows.map(({ id }) => id);
 }
 

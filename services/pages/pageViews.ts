@@ -1,11 +1,11 @@
-import { inArray, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { getDayRange, type IsoDate } from '@/utils/dates';
 import type { PageStatus } from '../api/types';
 import type { Decrypted } from '../crypto/envelope';
 import { jobs, pages, type Job, type JobType, type PageRow } from '../database/schema';
-import { listJobs } from '../jobs/jobQueue';
 import type { Journal, Store } from '../journal/types';
-import { countPages, findPageRow, listPageRows, PAGE_ORDER } from './pageRows';
+import { countPages, matchPagesInRange, PAGE_ORDER } from './pageRows';
+import { getPageState, type PageState } from './pageState';
 import { decryptTranscript, type Transcript } from './transcript';
 
 const PROCESSING_JOB_TYPES: JobType[] = ['uploadPage', 'recognizePage'];
@@ -16,7 +16,9 @@ export interface PageSummary extends Pick<
   'id' | 'entryDate' | 'contentHash' | 'sourceKind' | 'errorCode' | 'blockReason' | 'isUndated'
 > {
   status: PageStatus;
-  /** This phone's upload or recognition job. A `queued` page without one belongs to another phone. */
+  state: PageState;
+  hasTranscript: boolean;
+  /** This phone's upload or recognition job. */
   job: Job | null;
 }
 
@@ -24,28 +26,38 @@ export interface Page extends PageSummary {
   transcript: Decrypted<Transcript> | null;
 }
 
+interface RowWithJob {
+  row: PageRow;
+  job: Job | null;
+}
+
 export async function readPage(journal: Journal, pageId: string): Promise<Page | null> {
-  const row = await findPageRow(journal, pageId);
-  const [summary] = await summarizePages(journal, row ? [row] : []);
-  return row && summary ? { ...summary, transcript: decryptTranscript(journal.keys, row) } : null;
+  const [result] = await listRowsWithJobs(journal, eq(pages.id, pageId));
+  if (!result) return null;
+  return {
+    ...summarizePage(journal, result),
+    transcript: decryptTranscript(journal.keys, result.row),
+  };
 }
 
 export async function listPagesOfDate(journal: Journal, date: IsoDate): Promise<PageSummary[]> {
-  return summarizePages(journal, await listPageRows(journal, getDayRange(date)));
+  const results = await listRowsWithJobs(journal, matchPagesInRange(getDayRange(date)));
+  return results.map((result) => summarizePage(journal, result));
 }
 
 /** Lists the pages that are waiting, being processed, failed or blocked. */
 export async function listPendingPages(journal: Journal): Promise<PageSummary[]> {
-  const rows = await journal.database
-    .select()
-    .from(pages)
-    .where(matchPendingPages(journal))
-    .orderBy(...PAGE_ORDER);
-  return summarizePages(journal, rows);
+  const results = await listRowsWithJobs(journal, matchPendingPages(journal));
+  return results.map((result) => summarizePage(journal, result));
 }
 
-export function countPendingPages(store: Store): Promise<number> {
-  return countPages(store, matchPendingPages(store));
+/** A PDF that has not been split yet counts as one page. */
+export async function countPendingPages(store: Store): Promise<number> {
+  const [pdfJobs] = await store.database
+    .select({ jobCount: count() })
+    .from(jobs)
+    .where(eq(jobs.type, 'renderPdf'));
+  return (await countPages(store, matchPendingPages(store))) + (pdfJobs?.jobCount ?? 0);
 }
 
 function matchPendingPages({ database }: Store): SQL {
@@ -59,29 +71,35 @@ function matchPendingPages({ database }: Store): SQL {
   return inArray(pages.id, unfinishedIds.unionAll(processingIds));
 }
 
-async function summarizePages(journal: Journal, rows: PageRow[]): Promise<PageSummary[]> {
-  const processingJobs = await listJobs(journal, PROCESSING_JOB_TYPES);
-  const jobsByPageId = new Map(processingJobs.map((job) => [job.targetId, job]));
-  return rows.map((row) => {
-    const { id, entryDate, contentHash, sourceKind, errorCode, blockReason, isUndated } = row;
-    const job = jobsByPageId.get(id) ?? null;
-    const status = job ? getJobStatus(journal, job) : row.status;
-    return {
-      id,
-      entryDate,
-      contentHash,
-      sourceKind,
-      errorCode,
-      blockReason,
-      isUndated,
-      status,
-      job,
-    };
-  });
+/** Uses one statement, so a job cannot finish between the read of its page and its own. */
+async function listRowsWithJobs({ database }: Store, condition?: SQL): Promise<RowWithJob[]> {
+  const results = await database
+    .select({ row: pages, job: jobs })
+    .from(pages)
+    .leftJoin(jobs, and(eq(jobs.targetId, pages.id), inArray(jobs.type, PROCESSING_JOB_TYPES)))
+    .where(condition)
+    .orderBy(...PAGE_ORDER, jobs.type);
+  // A page has both jobs while its upload is completing.
+  return results.filter(({ row }, index) => row.id !== results[index - 1]?.row.id);
 }
 
-function getJobStatus({ jobRunner }: Journal, job: Job): PageStatus {
+function summarizePage({ jobRunner }: Journal, { row, job }: RowWithJob): PageSummary {
+  const { id, entryDate, contentHash, sourceKind, errorCode, blockReason, isUndated } = row;
   const { runningJobs } = jobRunner.state.getState();
-  if (!runningJobs.some(({ revision }) => revision === job.revision)) return 'queued';
-  return job.type === 'uploadPage' ? 'uploading' : 'recognising';
+  const isJobRunning = runningJobs.some(({ revision }) => revision === job?.revision);
+  const state = getPageState(row, job, isJobRunning);
+  const idleStatus = job ? 'queued' : row.status;
+  return {
+    id,
+    entryDate,
+    contentHash,
+    sourceKind,
+    errorCode,
+    blockReason,
+    isUndated,
+    status: state === 'uploading' || state === 'recognising' ? state : idleStatus,
+    state,
+    hasTranscript: row.transcript !== null,
+    job,
+  };
 }

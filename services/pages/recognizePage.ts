@@ -6,7 +6,7 @@ import { assignBatchDates } from './batchDates';
 import { loadPageImage } from './pageImages';
 import { findPageRow, getPageRow } from './pageRows';
 import { updatePageRow } from './pageWrites';
-import { decryptTranscript, encryptTranscript } from './transcript';
+import { decryptTranscript, EMPTY_TRANSCRIPT, encryptTranscript } from './transcript';
 
 /** An edit, a deletion or a new image cancels this job, and its result is then discarded. */
 export const recognizePageJob: JobDefinition = {
@@ -27,14 +27,16 @@ export const recognizePageJob: JobDefinition = {
     await journal.runTransaction(async (transaction) => {
       if (!(await isJobCurrent(transaction, job))) return;
       const page = await getPageRow(transaction, job.targetId);
-      const previousTranscript = decryptTranscript(journal.keys, page);
+      const previousTranscript = decryptTranscript(journal.keys, page) ?? EMPTY_TRANSCRIPT;
       if (previousTranscript === UNREADABLE) return;
 
       const transcript = encryptTranscript(journal.keys, page.id, {
         ...recognition,
         editedByUser: false,
-        editIds: previousTranscript?.editIds ?? [],
-        conflictingTexts: [],
+        editIds: previousTranscript.editIds,
+        conflictingTexts: previousTranscript.conflictingTexts.filter(
+          (text) => text !== recognition.text,
+        ),
       });
       await completeJob(transaction, job);
       await updatePageRow(transaction, page, {

@@ -19,6 +19,16 @@ const transcriptSchema = z.object({
 
 export type Transcript = z.output<typeof transcriptSchema>;
 
+export const EMPTY_TRANSCRIPT: Transcript = {
+  text: '',
+  languages: [],
+  lowConfidenceSpans: [],
+  writtenDate: null,
+  editedByUser: false,
+  editIds: [],
+  conflictingTexts: [],
+};
+
 export function encryptTranscript(
   keys: JournalKeys,
   pageId: string,

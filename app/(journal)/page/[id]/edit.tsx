@@ -1,0 +1,1 @@
+export { EditTextScreen as default } from '@/components/page/EditTextScreen';

@@ -1,0 +1,1 @@
+export { PageImageScreen as default } from '@/components/page/PageImageScreen';

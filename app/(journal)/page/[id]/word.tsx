@@ -1,0 +1,1 @@
+export { CorrectWordScreen as default } from '@/components/page/CorrectWordScreen';

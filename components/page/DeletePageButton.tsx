@@ -1,0 +1,40 @@
+import { useState, type ReactNode } from 'react';
+import { useJournalMutation } from '@/hooks/useJournalQuery';
+import { translate } from '@/locales';
+import { deletePage } from '@/services/pages/pageActions';
+import { Button } from '../ui/Button';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { navigateBack } from '../ui/Header';
+import type { PageButtonProps } from './pageButtonProps';
+
+/** Deletes the page after a confirmation, and leaves its screen. */
+export function DeletePageButton({ pageId, ...buttonProps }: PageButtonProps): ReactNode {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const deletion = useJournalMutation(async (journal) => {
+    await deletePage(journal, pageId);
+    // Not in `onSuccess`, which is skipped once the deletion has unmounted this button.
+    navigateBack();
+  });
+  return (
+    <>
+      <Button
+        label={translate('page.actions.delete')}
+        icon="trash-outline"
+        isCompact
+        onPress={() => setIsConfirming(true)}
+        {...buttonProps}
+      />
+      <ConfirmSheet
+        isOpen={isConfirming}
+        title={translate('page.delete.title')}
+        message={translate('page.delete.message')}
+        confirmLabel={translate('page.delete.confirm')}
+        isDestructive
+        isPending={deletion.isPending || deletion.isSuccess}
+        error={deletion.error}
+        onConfirm={() => deletion.mutate()}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { translate } from '@/locales';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { navigateBack } from '../ui/Header';
+
+interface Props {
+  hasChanges: boolean;
+  /** Closes the screen without a question. */
+  isFinished: boolean;
+}
+
+/** Asks before a back button or gesture closes a screen with unsaved text. */
+export function DiscardGuard({ hasChanges, isFinished }: Props): ReactNode {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(hasChanges && !isFinished, ({ data }) => {
+    Keyboard.dismiss();
+    setBlockedAction(data.action);
+  });
+  useEffect(() => {
+    if (isFinished) navigateBack();
+  }, [isFinished]);
+
+  function discardChanges(): void {
+    setBlockedAction(null);
+    if (blockedAction) navigation.dispatch(blockedAction);
+  }
+
+  return (
+    <ConfirmSheet
+      isOpen={blockedAction !== null}
+      title={translate('page.editor.discardTitle')}
+      message={translate('page.editor.discardMessage')}
+      confirmLabel={translate('page.editor.discard')}
+      cancelLabel={translate('page.editor.keepEditing')}
+      isDestructive
+      onConfirm={discardChanges}
+      onClose={() => setBlockedAction(null)}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useEntitlementGuard } from '@/hooks/useEntitlementGuard';
+import { translate } from '@/locales';
+import { UNREADABLE } from '@/services/crypto/envelope';
+import type { Page } from '@/services/pages/pageViews';
+import { Button } from '../ui/Button';
+import { ChangeDateButton } from './ChangeDateButton';
+import { DeletePageButton } from './DeletePageButton';
+import { ReprocessButton } from './ReprocessButton';
+
+export function PageFooter({ page }: { page: Page }): ReactNode {
+  const runIfEntitled = useEntitlementGuard();
+  const isUnreadable = page.transcript === UNREADABLE;
+  const isEditable = !isUnreadable && (page.hasTranscript || page.status === 'failed');
+  const buttonProps = { pageId: page.id, variant: 'plain', style: styles.action } as const;
+  return (
+    <>
+      {isEditable && (
+        <Button
+          label={translate('page.actions.editText')}
+          icon="create-outline"
+          variant="outline"
+          onPress={() => runIfEntitled(() => router.push(`/page/${page.id}/edit`))}
+        />
+      )}
+      <View style={styles.actions}>
+        <ChangeDateButton
+          {...buttonProps}
+          entryDate={page.entryDate}
+          label={translate('page.actions.changeDate')}
+        />
+        {/* In any other state, the page's notice offers the next step. */}
+        {page.state === 'done' && !isUnreadable && <ReprocessButton {...buttonProps} />}
+        <DeletePageButton {...buttonProps} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap' },
+  action: { flexGrow: 1, gap: 6, paddingHorizontal: 0 },
+});

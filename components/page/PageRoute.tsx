@@ -1,0 +1,44 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { usePage } from '@/hooks/usePages';
+import { translate } from '@/locales';
+import type { PageDetails } from '@/services/pages/pageDetails';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { Header, navigateBack } from '../ui/Header';
+import { QueryResult } from '../ui/QueryResult';
+import { Screen } from '../ui/Screen';
+import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
+import { PREVIEW_HEIGHT } from './PagePreview';
+
+/** Loads the page of the route's `id`, and shows the loading, error and missing states. */
+export function PageRoute({ children }: { children: (page: PageDetails) => ReactNode }): ReactNode {
+  const { id } = useLocalSearchParams();
+  const query = usePage(String(id));
+  if (query.data) return children(query.data);
+
+  const placeholder = (
+    <Skeleton>
+      <SkeletonBlock height={PREVIEW_HEIGHT} />
+    </Skeleton>
+  );
+  return (
+    <Screen header={<Header title={translate('page.title')} />}>
+      <QueryResult query={query} placeholder={placeholder}>
+        {() => (
+          <EmptyState
+            icon="document-outline"
+            title={translate('page.missing.title')}
+            message={translate('page.missing.message')}
+          >
+            <Button
+              label={translate('page.missing.goBack')}
+              variant="outline"
+              onPress={navigateBack}
+            />
+          </EmptyState>
+        )}
+      </QueryResult>
+    </Screen>
+  );
+}

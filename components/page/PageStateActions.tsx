@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { translate } from '@/locales';
+import {
+  deletePage,
+  dismissRejectedDate,
+  keepEarlierText,
+  retryPageJob,
+} from '@/services/pages/pageActions';
+import { isStalled } from '@/services/pages/pageState';
+import type { PageSummary } from '@/services/pages/pageViews';
+import { ActionButton } from './ActionButton';
+import { ChangeDateButton } from './ChangeDateButton';
+import { ReprocessButton } from './ReprocessButton';
+
+/** The buttons that move a stalled or blocked page on. */
+export function PageStateActions({ page }: { page: PageSummary }): ReactNode {
+  const { id, state, job } = page;
+  if (job) {
+    return (
+      <ActionButton
+        label={translate('page.actions.retry')}
+        runAction={(journal) => retryPageJob(journal, job)}
+      />
+    );
+  }
+  if (state === 'duplicate') {
+    return (
+      <ActionButton
+        label={translate('page.actions.removeCopy')}
+        runAction={(journal) => deletePage(journal, id)}
+      />
+    );
+  }
+  if (isStalled(state)) {
+    return (
+      <>
+        <ReprocessButton pageId={id} variant="outline" />
+        {page.hasTranscript && (
+          <ActionButton
+            label={translate('page.actions.keepText')}
+            variant="plain"
+            runAction={(journal) => keepEarlierText(journal, id)}
+          />
+        )}
+      </>
+    );
+  }
+  return (
+    <>
+      <ChangeDateButton
+        pageId={id}
+        entryDate={page.entryDate}
+        label={translate('page.actions.chooseDate')}
+        variant="outline"
+      />
+      {state === 'dateChangeRejected' && (
+        <ActionButton
+          label={translate('page.actions.dismiss')}
+          variant="plain"
+          runAction={(journal) => dismissRejectedDate(journal, id)}
+        />
+      )}
+    </>
+  );
+}

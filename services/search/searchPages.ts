@@ -1,0 +1,72 @@
+import { foldText } from '@/utils/textSearch';
+import type { PageRow } from '../database/schema';
+import type { Store } from '../journal/types';
+import { countPages } from '../pages/pageRows';
+import { getSearchableText, type TextCache } from './searchableText';
+import { listSearchRows } from './searchRows';
+
+/** The search yields to the event loop after working for this long. */
+const SLICE_DURATION_MS = 16;
+const PROGRESS_INTERVAL_MS = 100;
+
+export interface SearchMatch extends Pick<
+  PageRow,
+  'id' | 'entryDate' | 'contentHash' | 'isUndated'
+> {
+  /** The whole text of the page. */
+  text: string;
+}
+
+export interface SearchProgress {
+  /** Newest first. */
+  matches: SearchMatch[];
+  searchedCount: number;
+  totalCount: number;
+  isComplete: boolean;
+}
+
+export interface SearchOptions {
+  onProgress: (progress: SearchProgress) => void;
+  /** After an abort, the search resolves and reports no more progress. */
+  signal?: AbortSignal;
+  textCache?: TextCache;
+}
+
+/** Searches every transcript for `query`, newest first, ignoring case and accents. */
+export async function searchPages(
+  store: Store,
+  query: string,
+  { onProgress, signal, textCache = new Map() }: SearchOptions,
+): Promise<void> {
+  const foldedQuery = foldText(query).trim();
+  const totalCount = await countPages(store);
+  const matches: SearchMatch[] = [];
+  let searchedCount = 0;
+  let sliceEndTimeMs = performance.now() + SLICE_DURATION_MS;
+  let nextReportTimeMs = 0;
+
+  function reportProgress(isComplete: boolean): void {
+    if (!signal?.aborted)
+      onProgress({ matches: [...matches], searchedCount, totalCount, isComplete });
+    nextReportTimeMs = performance.now() + PROGRESS_INTERVAL_MS;
+  }
+
+  let rows = foldedQuery === '' ? [] : await listSearchRows(store);
+  while (rows.length > 0) {
+    for (const row of rows) {
+      if (signal?.aborted) return;
+      const { id, entryDate, contentHash, isUndated } = row;
+      const { text, foldedText } = getSearchableText(store.keys, row, textCache);
+      if (foldedText.includes(foldedQuery))
+        matches.push({ id, entryDate, contentHash, isUndated, text });
+      searchedCount += 1;
+
+      if (performance.now() < sliceEndTimeMs) continue;
+      if (performance.now() >= nextReportTimeMs) reportProgress(false);
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      sliceEndTimeMs = performance.now() + SLICE_DURATION_MS;
+    }
+    rows = await listSearchRows(store, rows.at(-1));
+  }
+  reportProgress(true);
+}
