@@ -1,4 +1,9 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useQuery,
+  type QueryKey,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import type { Journal } from '@/services/journal/types';
 import {
   readDayView,
@@ -6,45 +11,54 @@ import {
   type DayView,
   type HomeView,
 } from '@/services/reflections/dayViews';
+import type { Period } from '@/services/reflections/periods';
 import {
   readMonthView,
+  readThemeView,
   readWeekView,
   type MonthView,
+  type ThemeView,
   type WeekView,
 } from '@/services/reflections/reportViews';
+import type { ReportKind } from '@/services/reflections/schemas';
 import type { IsoDate } from '@/utils/dates';
 import { useAccess, useIsOnline, useJournal } from './useJournal';
 import { JOURNAL_QUERY_KEY } from './useJournalQuery';
 
 export function useHomeView(today: IsoDate): UseQueryResult<HomeView> {
-  return useDatedView('homeView', today, readHomeView);
+  return useViewQuery(['homeView', today], (journal) => readHomeView(journal, today));
 }
 
 export function useDayView(date: IsoDate): UseQueryResult<DayView> {
-  return useDatedView('dayView', date, readDayView);
+  return useViewQuery(['dayView', date], (journal) => readDayView(journal, date));
 }
 
 export function useWeekView(date: IsoDate): UseQueryResult<WeekView> {
-  return useDatedView('weekView', date, readWeekView);
+  return useViewQuery(['weekView', date], (journal) => readWeekView(journal, date));
 }
 
 export function useMonthView(date: IsoDate): UseQueryResult<MonthView> {
-  return useDatedView('monthView', date, readMonthView);
+  return useViewQuery(['monthView', date], (journal) => readMonthView(journal, date));
 }
 
-/** A journal query that keeps the previous view on screen while that of another `date` loads. */
-function useDatedView<View>(
-  viewName: string,
-  date: IsoDate,
-  readView: (journal: Journal, date: IsoDate) => Promise<View>,
+export function useThemeView(period: Period<ReportKind>, theme: string): UseQueryResult<ThemeView> {
+  return useViewQuery(['themeView', period, theme], (journal) =>
+    readThemeView(journal, period, theme),
+  );
+}
+
+/** A journal query that keeps the previous view on screen while that of another `key` loads. */
+function useViewQuery<View>(
+  key: QueryKey,
+  readView: (journal: Journal) => Promise<View>,
 ): UseQueryResult<View> {
   const journal = useJournal();
   const isOnline = useIsOnline();
   const { isEntitled } = useAccess();
   return useQuery({
     // A view's status depends on `isOnline` and `isEntitled`, which change without a commit.
-    queryKey: [JOURNAL_QUERY_KEY, viewName, date, isOnline, isEntitled],
-    queryFn: () => readView(journal, date),
+    queryKey: [JOURNAL_QUERY_KEY, ...key, isOnline, isEntitled],
+    queryFn: () => readView(journal),
     placeholderData: keepPreviousData,
     // A cached view would briefly show the quotes of a page that has since been deleted.
     gcTime: 0,

@@ -1,7 +1,7 @@
 import { format } from 'date-fns';
 import { translate } from '@/locales';
 import type { common } from '@/locales/en/common';
-import { parseIsoDate, type IsoDate, type IsoMonth } from './dates';
+import { getMonth, parseIsoDate, type DateRange, type IsoDate, type IsoMonth } from './dates';
 
 type DateFormat = keyof typeof common.dateFormats;
 
@@ -17,6 +17,15 @@ export function formatDateWithOptionalYear(
 ): string {
   const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
   return formatDate(date, isCurrentYear ? dateFormat : `${dateFormat}Year`);
+}
+
+/** Names the month once when both dates share it: "4 – 10 January", but "29 Dec – 4 Jan". */
+export function formatDateRange({ firstDate, lastDate }: DateRange): string {
+  const isOneMonth = getMonth(firstDate) === getMonth(lastDate);
+  return translate('reports.dateRange', {
+    firstDate: formatDate(firstDate, isOneMonth ? 'day' : 'dayMonthShort'),
+    lastDate: formatDate(lastDate, isOneMonth ? 'dayMonth' : 'dayMonthShort'),
+  });
 }
 
 export function formatTime(instant: Date): string {

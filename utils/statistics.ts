@@ -20,3 +20,20 @@ export function computeSlope(points: Point[]): number {
   const covariance = computeSum(points.map(({ x, y }) => (x - meanX) * (y - meanY)));
   return variance === 0 ? 0 : covariance / variance;
 }
+
+/** Returns the least-squares line of `points`, as a function of `x`. */
+export function fitLine(points: Point[]): (x: number) => number {
+  const slope = computeSlope(points);
+  const intercept = computeMean(points.map(({ x, y }) => y - slope * x));
+  return (x) => intercept + slope * x;
+}
+
+/** Splits `values` at each null into runs of points, whose `x` is the index in `values`. */
+export function splitIntoSegments(values: (number | null)[]): Point[][] {
+  const segments: Point[][] = [[]];
+  values.forEach((y, x) => {
+    if (y === null) segments.push([]);
+    else segments.at(-1)?.push({ x, y });
+  });
+  return segments.filter((segment) => segment.length > 0);
+}

@@ -10,18 +10,22 @@ export const help = {
   emergency: {
     title: 'In danger right now?',
     message: 'Call your local emergency number, such as 112, 911 or 999.',
-    localMessage: 'Call the emergency services on %{number}.',
+    localMessage: 'Call the emergency services, or ask someone near you to.',
   },
   call: 'Call %{number}',
   text: 'Text %{number}',
-  helplineDetails: '%{name} · %{number}',
+  helplineDetails: '%{number} · %{name}',
   availability: 'Confidential, at any hour of the day or night.',
   helplines: 'Helplines',
   otherHelplines: 'In other countries',
-  directory: { title: 'Anywhere else', message: 'findahelpline.com · needs a connection' },
+  directory: {
+    title: 'Find a helpline anywhere',
+    message: 'findahelpline.com · needs a connection',
+  },
   linkFailed: {
     title: 'This did not open',
-    message: 'You can reach %{address} from another phone.',
+    message:
+      'This device could not start the call, message or page. Any phone will do for the numbers shown here.',
   },
   privacy: 'No person reads your journal, and Longhand contacts no one for you.',
   countries: {

@@ -1,3 +1,4 @@
+import { daysInWeek } from 'date-fns/constants';
 import { listDates, parseIsoDate, type DateRange, type IsoDate } from '@/utils/dates';
 import { computeMean, computeSlope } from '@/utils/statistics';
 import type { Citation, DailyMirror, MoodLabel } from './schemas';
@@ -122,4 +123,20 @@ export function computeEnergyTrend(mirrors: DailyMirror[]): number {
   return computeSlope(
     mirrors.map(({ date, energy }) => ({ x: parseIsoDate(date).getDate(), y: energy })),
   );
+}
+
+interface TrendClass {
+  direction: 'rising' | 'falling' | 'steady';
+  /** The rounded change per week, in energy points. */
+  size: 'none' | 'quarter' | 'half' | 'whole' | 'more';
+}
+
+export function classifyEnergyTrend(energyTrend: number): TrendClass {
+  const weeklyChange = Math.abs(energyTrend) * daysInWeek;
+  if (weeklyChange < 0.125) return { direction: 'steady', size: 'none' };
+
+  const direction = energyTrend > 0 ? 'rising' : 'falling';
+  if (weeklyChange < 0.375) return { direction, size: 'quarter' };
+  if (weeklyChange < 0.75) return { direction, size: 'half' };
+  return { direction, size: weeklyChange < 1.25 ? 'whole' : 'more' };
 }

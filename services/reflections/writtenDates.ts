@@ -1,8 +1,9 @@
 import { and, asc, desc, isNotNull } from 'drizzle-orm';
 import { ENTRY_DATE_RANGE, shiftDate, type DateRange, type IsoDate } from '@/utils/dates';
 import { pages } from '../database/schema';
-import type { Store } from '../journal/types';
+import type { Journal, Store } from '../journal/types';
 import { matchPagesInRange } from '../pages/pageRows';
+import { getToday } from '../settings/settings';
 import { readDayInput } from './periodInput';
 
 /** The nearest dates with writing on either side of a period. */
@@ -11,14 +12,15 @@ export interface AdjacentDates {
   nextDate: IsoDate | null;
 }
 
+/** Today follows the last written date even when it is empty, so paging can return to it. */
 export async function findAdjacentWrittenDates(
-  store: Store,
+  journal: Journal,
   { firstDate, lastDate }: DateRange,
 ): Promise<AdjacentDates> {
-  return {
-    previousDate: await findWrittenDate(store, 'before', firstDate),
-    nextDate: await findWrittenDate(store, 'after', lastDate),
-  };
+  const today = getToday(journal);
+  const previousDate = await findWrittenDate(journal, 'before', firstDate);
+  const nextDate = await findWrittenDate(journal, 'after', lastDate);
+  return { previousDate, nextDate: nextDate ?? (today > lastDate ? today : null) };
 }
 
 /** Skips a date whose pages are all blank or not read yet. */

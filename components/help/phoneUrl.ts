@@ -1,0 +1,3 @@
+export function createPhoneUrl(scheme: 'tel' | 'sms', number: string): string {
+  return `${scheme}:${number.replaceAll(' ', '')}`;
+}
