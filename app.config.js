@@ -1,14 +1,21 @@
+const path = require('node:path');
 const { version } = require('./package.json');
 
 const BACKGROUND_COLOR = '#0A0A0F';
+const ACCENT_COLOR = '#E6B47A';
 const APP_ID = process.env.APP_ID ?? 'app.longhand.journal';
 
 // Sign-in links open the app directly only from an https host that serves the association files.
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 const linkHosts = apiUrl?.startsWith('https://') ? [new URL(apiUrl).hostname] : [];
 
-/** @type {import('expo/config').ExpoConfig} */
-module.exports = {
+/** Expo resolves assets from the project root, which is `dev/` for the development entry. */
+function getImagePath(projectRoot, name) {
+  return path.relative(projectRoot, path.join(__dirname, 'assets/images', `${name}.png`));
+}
+
+/** @type {(context: import('expo/config').ConfigContext) => import('expo/config').ExpoConfig} */
+module.exports = ({ projectRoot }) => ({
   name: 'Longhand',
   slug: 'longhand',
   scheme: 'longhand',
@@ -17,7 +24,7 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
   backgroundColor: BACKGROUND_COLOR,
-  icon: require.resolve('./assets/images/icon.png'),
+  icon: getImagePath(projectRoot, 'icon'),
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: false,
@@ -28,7 +35,7 @@ module.exports = {
     // A backup would restore the database without the key that opens it.
     allowBackup: false,
     adaptiveIcon: {
-      foregroundImage: require.resolve('./assets/images/adaptive-icon.png'),
+      foregroundImage: getImagePath(projectRoot, 'adaptive-icon'),
       backgroundColor: BACKGROUND_COLOR,
     },
     blockedPermissions: [
@@ -47,14 +54,17 @@ module.exports = {
     'expo-asset',
     'expo-font',
     'expo-localization',
-    'expo-notifications',
+    [
+      'expo-notifications',
+      { icon: getImagePath(projectRoot, 'notification-icon'), color: ACCENT_COLOR },
+    ],
     'expo-secure-store',
     'expo-sqlite',
     'expo-system-ui',
     [
       'expo-splash-screen',
       {
-        image: require.resolve('./assets/images/splash-icon.png'),
+        image: getImagePath(projectRoot, 'splash-icon'),
         imageWidth: 200,
         backgroundColor: BACKGROUND_COLOR,
       },
@@ -80,4 +90,4 @@ module.exports = {
       { faceIDPermission: 'Longhand uses Face ID to unlock your journal.' },
     ],
   ],
-};
+});

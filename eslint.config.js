@@ -31,7 +31,9 @@ const productionZones = [
 module.exports = defineConfig([
   { ignores: ['server', '**/dist', '**/.expo', 'test-results', 'services/api/schema.ts'] },
   expoConfig,
-  { ...typescriptEslint.configs.base, files: ['**/*.mts'] },
+  { ...typescriptEslint.configs.base, files: ['**/*.mts'], rules: { 'no-undef': 'off' } },
+  // Playwright requires a destructuring pattern as the first parameter of a fixture.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   {
     rules: {
       // tsc reports these, without parsing every imported package again.

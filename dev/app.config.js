@@ -1,10 +1,13 @@
-const appConfig = require('../app.config');
+const createAppConfig = require('../app.config');
 
-module.exports = {
-  ...appConfig,
-  name: 'Longhand Dev',
-  platforms: [...appConfig.platforms, 'web'],
-  ios: { ...appConfig.ios, bundleIdentifier: `${appConfig.ios.bundleIdentifier}.dev` },
-  android: { ...appConfig.android, package: `${appConfig.android.package}.dev` },
-  web: { output: 'single' },
+module.exports = (context) => {
+  const config = createAppConfig(context);
+  return {
+    ...config,
+    name: 'Longhand Dev',
+    platforms: [...config.platforms, 'web'],
+    ios: { ...config.ios, bundleIdentifier: `${config.ios.bundleIdentifier}.dev` },
+    android: { ...config.android, package: `${config.android.package}.dev` },
+    web: { output: 'single', favicon: config.icon },
+  };
 };
