@@ -78,14 +78,28 @@ describe('DELETE /account', () => {
   it('removes an upload that was authorized before the deletion and written after it', async () => {
     const { client, user } = await server.createUser();
     const { writeBlob } = blobStore;
-    vi.spyOn(blobStore, 'writeBlob').mockImplementationOnce(async (userId, content) => {
+    vi.spyOn(blobStore, 'writeBlob').mockImplementationOnce(async (...writeArguments) => {
       await client.delete('/account');
-      return writeBlob(userId, content);
+      return writeBlob(...writeArguments);
     });
 
     await uploadPage(client).expect(401);
 
     expect(await listBlobFiles(server.blobDirectory, user.id)).toBeUndefined();
+  });
+
+  it('writes no blob for such an upload, even if its cleanup never runs', async () => {
+    const { client, user } = await server.createUser();
+    const { writeBlob } = blobStore;
+    vi.spyOn(blobStore, 'writeBlob').mockImplementationOnce(async (...writeArguments) => {
+      await client.delete('/account');
+      vi.spyOn(blobStore, 'deleteUserBlobs').mockResolvedValueOnce();
+      return writeBlob(...writeArguments);
+    });
+
+    await uploadPage(client).expect(401);
+
+    expect(await listBlobFiles(server.blobDirectory, user.id)).toEqual([]);
   });
 
   it('finishes a failed blob removal later', async () => {

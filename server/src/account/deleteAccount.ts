@@ -1,6 +1,8 @@
 import { eq } from 'drizzle-orm';
+import type { Database } from '../database/client.js';
 import { pendingBlobDeletions, signInRequests, users, type UserRow } from '../database/schema.js';
 import type { Dependencies } from '../dependencies.js';
+import { ApiError } from '../http/errors.js';
 
 /**
  * Deletes the user's rows, then the blobs. The transaction records that blobs remain, so that
@@ -24,6 +26,12 @@ export async function deleteAccount(dependencies: Dependencies, user: UserRow): 
 export async function finishAccountDeletions(dependencies: Dependencies): Promise<void> {
   const deletions = await dependencies.database.select().from(pendingBlobDeletions);
   await Promise.allSettled(deletions.map(({ userId }) => deleteAccountBlobs(dependencies, userId)));
+}
+
+export async function assertAccountExists(database: Database, userId: string): Promise<void> {
+  if ((await database.$count(users, eq(users.id, userId))) === 0) {
+    throw new ApiError('unauthorized', 'The account was deleted');
+  }
 }
 
 async function deleteAccountBlobs(

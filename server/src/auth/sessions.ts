@@ -1,5 +1,6 @@
 import { and, eq, ne, sql } from 'drizzle-orm';
 import type { Database, Transaction } from '../database/client.js';
+import { cachePreparedQuery } from '../database/preparedQuery.js';
 import { sessions, users, type UserRow } from '../database/schema.js';
 import type { Dependencies } from '../dependencies.js';
 import { ApiError } from '../http/errors.js';
@@ -19,11 +20,14 @@ export interface NewSession {
   user: UserRow;
 }
 
-interface SessionQuery {
-  execute(values: { tokenHash: string }): Promise<{ lastUsedAt: Date; user: UserRow }[]>;
-}
-
-const sessionQueryByDatabase = new WeakMap<Database, SessionQuery>();
+const getSessionQuery = cachePreparedQuery((database) =>
+  database
+    .select({ lastUsedAt: sessions.lastUsedAt, user: users })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('select_session'),
+);
 
 /** A session whose `lastUsedAt` is at or before the returned time has ended. */
 export function getIdleCutoff(currentTime: Date): Date {
@@ -84,18 +88,4 @@ export async function endOtherSessions(
   await database
     .delete(sessions)
     .where(and(eq(sessions.userId, user.id), ne(sessions.tokenHash, tokenHash)));
-}
-
-function getSessionQuery(database: Database): SessionQuery {
-  const cachedQuery = sessionQueryByDatabase.get(database);
-  if (cachedQuery) return cachedQuery;
-
-  const query = database
-    .select({ lastUsedAt: sessions.lastUsedAt, user: users })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('select_session');
-  sessionQueryByDatabase.set(database, query);
-  return query;
 }

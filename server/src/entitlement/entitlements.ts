@@ -1,4 +1,5 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
+import { cachePreparedQuery } from '../database/preparedQuery.js';
 import { entitlements } from '../database/schema.js';
 import type { Dependencies } from '../dependencies.js';
 import { ApiError } from '../http/errors.js';
@@ -9,11 +10,19 @@ const TRIAL_DURATION_MS = 14 * DAY_MS;
 
 type EntitlementDependencies = Pick<Dependencies, 'database' | 'getCurrentTime'>;
 
+const getEntitlementQuery = cachePreparedQuery((database) =>
+  database
+    .select()
+    .from(entitlements)
+    .where(eq(entitlements.userId, sql.placeholder('userId')))
+    .prepare('select_entitlement'),
+);
+
 export async function getEntitlement(
   { database, getCurrentTime }: EntitlementDependencies,
   userId: string,
 ): Promise<Entitlement> {
-  const [row] = await database.select().from(entitlements).where(eq(entitlements.userId, userId));
+  const [row] = await getEntitlementQuery(database).execute({ userId });
   if (!row) return { status: 'none', plan: null, expiresAt: null };
   const status = row.expiresAt > getCurrentTime() ? row.status : 'expired';
   return { status, plan: row.plan, expiresAt: row.expiresAt.toISOString() };

@@ -29,6 +29,11 @@ export async function parseBody(
   return parseInput(route.body, request.body);
 }
 
+/** `buffer` of node:stream/consumers copies through a Blob, which blocks the event loop for longer. */
+export async function readBytes(body: Readable): Promise<Buffer> {
+  return Buffer.concat((await body.toArray()) as Buffer[]);
+}
+
 function createBodyStream(request: Request, route: Route): Readable {
   const { minBodyBytes = 0, maxBodyBytes = 0 } = route;
   const createSizeError = (): ApiError =>

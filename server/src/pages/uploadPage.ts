@@ -1,4 +1,5 @@
 import type { Readable } from 'node:stream';
+import { assertAccountExists } from '../account/deleteAccount.js';
 import type { PageRow } from '../database/schema.js';
 import type { Dependencies } from '../dependencies.js';
 import { ApiError } from '../http/errors.js';
@@ -70,8 +71,12 @@ async function storeBlob(
   { userId, content }: Upload,
   attachBlob: (change: Change, key: string) => Promise<BlobAttachment>,
 ): Promise<PageRow> {
-  const key = await blobStore.writeBlob(userId, content);
+  let writtenKey: string | undefined;
   try {
+    const key = await blobStore.writeBlob(userId, content, () =>
+      assertAccountExists(database, userId),
+    );
+    writtenKey = key;
     const attachment = await writeChange(database, userId, (change) => attachBlob(change, key));
     await blobStore.deleteBlobs(attachment.unreferencedKeys);
     return attachment.page;
@@ -79,7 +84,9 @@ async function storeBlob(
     // After any other error the transaction may have committed, so the blob has to stay.
     if (error instanceof ApiError) {
       const isAccountDeleted = error.code === 'unauthorized';
-      await (isAccountDeleted ? blobStore.deleteUserBlobs(userId) : blobStore.deleteBlobs([key]));
+      await (isAccountDeleted
+        ? blobStore.deleteUserBlobs(userId)
+        : blobStore.deleteBlobs([writtenKey]));
     }
     throw error;
   }

@@ -1,5 +1,5 @@
-import { buffer } from 'node:stream/consumers';
 import { z } from 'zod';
+import { readBytes } from '../http/parseRequest.js';
 import { bytesSchema, defineRoute } from '../http/route.js';
 import { MAX_PDF_BYTES } from '../limits.js';
 import { renderPdf } from './renderPdf.js';
@@ -26,7 +26,7 @@ export const pdfRoutes = [
       'pdf_unreadable',
     ],
     async handle({ body, signal }, { renderingPool }) {
-      const pdf = await buffer(body);
+      const pdf = await readBytes(body);
       const images = await renderPdf(renderingPool, pdf, { timeoutMs: PDF_TIMEOUT_MS, signal });
       return { pages: images.map((image) => ({ image })) };
     },

@@ -1,6 +1,6 @@
-import { buffer } from 'node:stream/consumers';
 import { z } from 'zod';
 import { consumeRateLimit, type RateLimit } from '../http/rateLimit.js';
+import { readBytes } from '../http/parseRequest.js';
 import { bytesSchema, defineRoute } from '../http/route.js';
 import { languageListSchema } from '../http/schemas.js';
 import { MAX_IMAGE_BYTES } from '../limits.js';
@@ -34,7 +34,11 @@ export const recognitionRoutes = [
     errors: ['image_unreadable', 'page_text_too_long', 'rate_limited', ...MODEL_ERROR_CODES],
     async handle({ session, query, body, signal }, dependencies) {
       await consumeRateLimit(dependencies, RECOGNITION_LIMIT, session.user.id);
-      const request = { ...query, image: await buffer(body), now: dependencies.getCurrentTime() };
+      const request = {
+        ...query,
+        image: await readBytes(body),
+        now: dependencies.getCurrentTime(),
+      };
       return recognizePage(dependencies.modelClient, request, signal);
     },
   }),

@@ -12,8 +12,15 @@ const WRITE_OPTIONS = { flags: 'wx', flush: true, highWaterMark: 1024 * 1024 };
 
 /** Immutable files, keyed `<userId>/<random id>`. */
 export interface BlobStore extends BlobInventory {
-  /** Streams `content` to a new key, and resolves with the key once the blob is durable. */
-  writeBlob(userId: string, content: Readable): Promise<string>;
+  /**
+   * Streams `content` to a new key, and resolves with the key once the blob is durable. If the user
+   * had no directory, as after an account deletion, `assertUserExists` runs before any write.
+   */
+  writeBlob(
+    userId: string,
+    content: Readable,
+    assertUserExists?: () => Promise<void>,
+  ): Promise<string>;
   /** Resolves with `undefined` when the blob is missing, as it can be after a backup restore. */
   readBlob(key: string): Promise<Readable | undefined>;
   hasBlob(key: string): Promise<boolean>;
@@ -25,12 +32,14 @@ export function createBlobStore(rootDirectory: string): BlobStore {
   return {
     ...createBlobInventory(rootDirectory),
 
-    async writeBlob(userId, content) {
+    async writeBlob(userId, content, assertUserExists) {
       const key = `${userId}/${randomUUID()}`;
       const path = join(rootDirectory, key);
       // The handle stays valid if `deleteUserBlobs` removes the directory during the upload.
-      const userDirectory = await openOrCreateDirectory(dirname(path));
+      const existingDirectory = await open(dirname(path)).catch(ignoreMissingFile);
+      const userDirectory = existingDirectory ?? (await createDirectory(dirname(path)));
       try {
+        if (!existingDirectory) await assertUserExists?.();
         await pipeline(content, createWriteStream(path, WRITE_OPTIONS));
         await userDirectory.sync();
         return key;
@@ -64,10 +73,7 @@ export function createBlobStore(rootDirectory: string): BlobStore {
   };
 }
 
-async function openOrCreateDirectory(path: string): Promise<FileHandle> {
-  const existingDirectory = await open(path).catch(ignoreMissingFile);
-  if (existingDirectory) return existingDirectory;
-
+async function createDirectory(path: string): Promise<FileHandle> {
   await mkdir(path, { recursive: true });
   const parentDirectory = await open(dirname(path));
   await parentDirectory.sync().finally(() => parentDirectory.close());
