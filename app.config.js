@@ -28,6 +28,7 @@ module.exports = ({ projectRoot }) => ({
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: false,
+    infoPlist: { NSAppTransportSecurity: { NSAllowsLocalNetworking: true } },
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),
   },
   android: {
@@ -39,6 +40,7 @@ module.exports = ({ projectRoot }) => ({
       backgroundColor: BACKGROUND_COLOR,
     },
     blockedPermissions: [
+      'android.permission.READ_MEDIA_IMAGES',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
