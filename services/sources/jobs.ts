@@ -1,3 +1,4 @@
 import type { JobDefinition } from '../jobs/jobDefinition';
+import { syncSourceJob } from './syncSource';
 
-export const sourceJobs: JobDefinition[] = [];
+export const sourceJobs: JobDefinition[] = [syncSourceJob];

@@ -1,0 +1,1 @@
+export { NotebooksScreen as default } from '@/components/sources/NotebooksScreen';

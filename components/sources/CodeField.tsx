@@ -1,0 +1,24 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { fonts } from '@/constants/theme';
+import { TextField } from '../ui/TextField';
+
+const MAX_CODE_LENGTH = 32;
+
+export function CodeField(fieldProps: ComponentProps<typeof TextField>): ReactNode {
+  return (
+    <TextField
+      autoComplete="one-time-code"
+      autoCorrect={false}
+      spellCheck={false}
+      returnKeyType="go"
+      maxLength={MAX_CODE_LENGTH}
+      style={styles.input}
+      {...fieldProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { fontFamily: fonts.sansStrong, fontSize: 20, letterSpacing: 5, textAlign: 'center' },
+});
