@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useJournalMonth } from '@/hooks/useJournalDays';
 import { translate } from '@/locales';
 import { getMonth, type IsoDate } from '@/utils/dates';
 import { formatDate } from '@/utils/formatDate';
+import { openDay } from '../mirror/openDay';
 import { ThumbnailRow } from '../page/ThumbnailRow';
 import { Paragraph } from '../ui/Paragraph';
 import { ListSkeleton } from '../ui/ScreenList';
@@ -21,7 +21,7 @@ export const DayRow = memo(function DayRow({ date }: { date: IsoDate }): ReactNo
       page={day.firstPage}
       title={formatDate(date, 'weekdayDay')}
       detail={describeDay(day)}
-      onPress={() => router.push(`/day/${date}`)}
+      onPress={() => openDay(date)}
     >
       {quote !== undefined && (
         <Paragraph

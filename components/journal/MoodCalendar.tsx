@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { getMoodColor } from '@/constants/theme';
@@ -11,6 +10,7 @@ import { DayCircle } from '../calendar/DayCircle';
 import { MonthGrid } from '../calendar/MonthGrid';
 import { MonthPager } from '../calendar/MonthPager';
 import { MonthPicker } from '../calendar/MonthPicker';
+import { openDay } from '../mirror/openDay';
 import { Sheet } from '../ui/Sheet';
 import { describeDay } from './describeDay';
 
@@ -48,7 +48,7 @@ export function MoodCalendar({ month, onMonthChange }: Props): ReactNode {
         hasPages={day !== undefined}
         isToday={date === today}
         isDisabled={date > today && !day}
-        onPress={() => router.push(`/day/${date}`)}
+        onPress={() => openDay(date)}
       />
     );
   }

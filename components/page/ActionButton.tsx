@@ -7,7 +7,7 @@ import { ActionErrorSheet } from './ActionErrorSheet';
 interface Props {
   label: string;
   variant?: 'outline' | 'plain';
-  runAction: (journal: Journal) => Promise<void>;
+  runAction: (journal: Journal) => Promise<unknown>;
 }
 
 /** A compact button that changes the journal without a confirmation. */

@@ -1,9 +1,10 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { spacing } from '@/constants/theme';
 import { translate } from '@/locales';
 import type { PageDetails } from '@/services/pages/pageDetails';
+import { openDay } from '../mirror/openDay';
 import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
 import { DateSuggestion } from './DateSuggestion';
@@ -34,7 +35,7 @@ function PageContent({ page, quote }: { page: PageDetails; quote: string }): Rea
     <IconButton
       icon="today-outline"
       label={translate('page.openDay')}
-      onPress={() => router.push(`/day/${page.entryDate}`)}
+      onPress={() => openDay(page.entryDate)}
     />
   );
   return (

@@ -1,25 +1,21 @@
 import type { ReactNode } from 'react';
 import { translate } from '@/locales';
-import {
-  deletePage,
-  dismissRejectedDate,
-  keepEarlierText,
-  retryPageJob,
-} from '@/services/pages/pageActions';
+import { deletePage, dismissRejectedDate, keepEarlierText } from '@/services/pages/pageActions';
 import { isStalled } from '@/services/pages/pageState';
 import type { PageSummary } from '@/services/pages/pageViews';
+import { retryPage } from '@/services/pages/reprocessing';
 import { ActionButton } from './ActionButton';
 import { ChangeDateButton } from './ChangeDateButton';
 import { ReprocessButton } from './ReprocessButton';
 
 /** The buttons that move a stalled or blocked page on. */
 export function PageStateActions({ page }: { page: PageSummary }): ReactNode {
-  const { id, state, job } = page;
-  if (job) {
+  const { id, state } = page;
+  if (state === 'retrying' || state === 'uploadRejected') {
     return (
       <ActionButton
         label={translate('page.actions.retry')}
-        runAction={(journal) => retryPageJob(journal, job)}
+        runAction={(journal) => retryPage(journal, page)}
       />
     );
   }

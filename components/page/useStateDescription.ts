@@ -14,6 +14,7 @@ const ICON_BY_STATE: Record<PageState, IconName> = {
   onOtherPhone: 'phone-portrait-outline',
   imageChanged: 'pencil-outline',
   failed: 'alert-circle-outline',
+  uploadRejected: 'alert-circle-outline',
   duplicate: 'copy-outline',
   dateRequired: 'calendar-outline',
   dateFull: 'calendar-outline',
@@ -56,7 +57,7 @@ export function useStateDescription({
   };
   return {
     icon: ICON_BY_STATE[state],
-    tone: state === 'failed' ? 'danger' : 'accent',
+    tone: state === 'failed' || state === 'uploadRejected' ? 'danger' : 'accent',
     title: translate(`page.states.${state}.title`, values),
     message: translate(`page.states.${state}.message`, values),
     hasActions: isStalled(state) || (job === null && blockReason !== null),

@@ -3,8 +3,9 @@ import { useEntitlementGuard } from '@/hooks/useEntitlementGuard';
 import { useJournalMutation } from '@/hooks/useJournalQuery';
 import { usePendingPageCount, usePendingPages } from '@/hooks/usePages';
 import { translate } from '@/locales';
-import { reprocessStalledPages } from '@/services/pages/pageActions';
 import { isStalled } from '@/services/pages/pageState';
+import { retryStalledPages } from '@/services/pages/reprocessing';
+import { PendingPdfList } from '../capture/PendingPdfList';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Header, navigateBack } from '../ui/Header';
@@ -27,6 +28,7 @@ export function PendingScreen(): ReactNode {
       <ScreenList
         data={query.data}
         renderItem={({ item }) => <PendingPageRow page={item} />}
+        ListFooterComponent={PendingPdfList}
         ListEmptyComponent={
           <QueryResult query={query} placeholder={<ListSkeleton />}>
             {() => pendingCount === 0 && <NothingPending />}
@@ -39,7 +41,7 @@ export function PendingScreen(): ReactNode {
 
 function ReprocessAllButton(): ReactNode {
   const runIfEntitled = useEntitlementGuard();
-  const reprocessing = useJournalMutation(reprocessStalledPages);
+  const reprocessing = useJournalMutation(retryStalledPages);
   const skippedCount = reprocessing.data?.skippedCount ?? 0;
   return (
     <>

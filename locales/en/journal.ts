@@ -8,7 +8,6 @@ export const journal = {
   noMirror: 'No mirror for this day',
   emptyTitle: 'Your days will gather here',
   emptyMessage: 'Add a page, and its day appears with its mood and your own words.',
-  addPage: 'Add page',
   nothingEarlierTitle: 'Nothing this far back',
   nothingEarlierMessage: 'Pages from an old notebook can be added under their own dates.',
   firstDay: 'Your journal begins here.',

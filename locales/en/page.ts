@@ -38,13 +38,6 @@ export const page = {
     offline: 'The picture will appear when you are back online.',
     failed: 'The picture did not load. %{reason}',
   },
-  statuses: {
-    queued: 'Waiting',
-    uploading: 'Uploading',
-    recognising: 'Reading',
-    done: 'Read',
-    failed: 'Could not be read',
-  },
   states: {
     waiting: { title: 'Waiting', message: 'It will be read in a moment.' },
     uploading: { title: 'Uploading', message: 'Saving an encrypted copy.' },
@@ -59,6 +52,10 @@ export const page = {
       message: 'Its text is from before the change.',
     },
     failed: { title: 'Could not be read', message: '%{reason} Your page is safe.' },
+    uploadRejected: {
+      title: 'Could not be uploaded',
+      message: 'Try again, or delete the page and add it again.',
+    },
     duplicate: {
       title: 'This page is already in your journal',
       message: 'It was also added on another phone, so this copy can go.',

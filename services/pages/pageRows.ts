@@ -61,6 +61,12 @@ export async function isEntryDateFull(store: Store, entryDate: IsoDate): Promise
   return pageCount >= MAX_PAGES_PER_ENTRY_DATE;
 }
 
+export async function assertDateHasCapacity(store: Store, entryDate: IsoDate): Promise<void> {
+  if (await isEntryDateFull(store, entryDate)) {
+    throw new AppError('daily_page_limit', `entryDate ${entryDate} has reached its page limit`);
+  }
+}
+
 export async function countPages({ database }: Store, condition?: SQL): Promise<number> {
   const [row] = await database.select({ pageCount: count() }).from(pages).where(condition);
   return row?.pageCount ?? 0;

@@ -9,6 +9,7 @@ export type PageState =
   | 'onOtherPhone'
   | 'imageChanged'
   | 'failed'
+  | 'uploadRejected'
   | 'duplicate'
   | 'dateRequired'
   | 'dateFull'
@@ -16,13 +17,20 @@ export type PageState =
   | 'awaitingBatch'
   | 'done';
 
-const STALLED_STATES: PageState[] = ['retrying', 'onOtherPhone', 'imageChanged', 'failed'];
+const STALLED_STATES: PageState[] = [
+  'retrying',
+  'onOtherPhone',
+  'imageChanged',
+  'failed',
+  'uploadRejected',
+];
 
 /** `job` is this phone's upload or recognition job for the page. */
 export function getPageState(page: PageRow, job: Job | null, isJobRunning: boolean): PageState {
   if (job && isJobRunning) return job.type === 'uploadPage' ? 'uploading' : 'recognising';
   if (job) return job.errorCode !== null && job.runAt !== 0 ? 'retrying' : 'waiting';
   if (page.blockReason === 'duplicate_page') return 'duplicate';
+  if (page.blockReason === 'upload_rejected') return 'uploadRejected';
   if (page.blockReason === 'date_required') return 'dateRequired';
   if (page.blockReason === 'daily_page_limit') {
     return page.version === null ? 'dateFull' : 'dateChangeRejected';

@@ -30,13 +30,15 @@ export const recognizePageJob: JobDefinition = {
       const previousTranscript = decryptTranscript(journal.keys, page) ?? EMPTY_TRANSCRIPT;
       if (previousTranscript === UNREADABLE) return;
 
+      // Edits that await the user's choice outlast a new reading.
+      const conflictingTexts = previousTranscript.conflictingTexts.filter(
+        (text) => text !== recognition.text,
+      );
       const transcript = encryptTranscript(journal.keys, page.id, {
         ...recognition,
-        editedByUser: false,
+        editedByUser: conflictingTexts.length > 0,
         editIds: previousTranscript.editIds,
-        conflictingTexts: previousTranscript.conflictingTexts.filter(
-          (text) => text !== recognition.text,
-        ),
+        conflictingTexts,
       });
       await completeJob(transaction, job);
       await updatePageRow(transaction, page, {
