@@ -34,7 +34,6 @@ export function MonthScreen(): ReactNode {
             previousDate={view.previousDate}
             nextDate={view.nextDate}
           />
-          <AwaitedDaysRow dates={view.awaitedDates} />
           <MonthOverview key={view.period.id} view={view} />
         </>
       )}
@@ -48,6 +47,7 @@ function MonthOverview({ view }: { view: MonthView }): ReactNode {
     return (
       <>
         <ThresholdCard view={view} />
+        <AwaitedDaysRow dates={view.awaitedDates} />
         <MonthGrid
           month={view.period.id}
           renderDay={(date) => {
@@ -65,6 +65,7 @@ function MonthOverview({ view }: { view: MonthView }): ReactNode {
         <TrendSummary energyTrend={view.energyTrend} />
         <MonthEnergyChart view={view} />
       </Section>
+      <AwaitedDaysRow dates={view.awaitedDates} />
       <ThemeShifts view={view} />
       <ThemeCounts view={view} />
       <MoodDistribution moodCounts={view.moodCounts} />

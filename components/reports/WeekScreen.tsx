@@ -41,7 +41,6 @@ export function WeekScreen(): ReactNode {
             previousDate={view.previousDate}
             nextDate={view.nextDate}
           />
-          <AwaitedDaysRow dates={view.awaitedDates} />
           <WeekReport key={view.period.id} view={view} />
         </>
       )}
@@ -55,6 +54,7 @@ function WeekReport({ view }: { view: WeekView }): ReactNode {
       <>
         <ThresholdCard view={view} />
         <MoodDots days={view.days} />
+        <AwaitedDaysRow dates={view.awaitedDates} />
       </>
     );
   }
@@ -66,6 +66,7 @@ function WeekReport({ view }: { view: WeekView }): ReactNode {
       <Section title={translate('reports.energy')}>
         <WeekEnergyChart view={view} />
       </Section>
+      <AwaitedDaysRow dates={view.awaitedDates} />
       <ThemeCounts view={view} />
       <MoodDistribution moodCounts={view.moodCounts} />
       <ProseSection

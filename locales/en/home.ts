@@ -18,7 +18,6 @@ export const home = {
   },
   pending: {
     pages: { one: '1 page pending', other: '%{count} pages pending' },
-    pdfs: { one: '1 PDF pending', other: '%{count} PDFs pending' },
     message: 'See what is left to read',
   },
   recentDays: 'Last 7 days',

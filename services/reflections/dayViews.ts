@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { shiftDate, type IsoDate } from '@/utils/dates';
 import { readLocalValue, writeLocalValue } from '../database/localValues';
 import { records } from '../database/schema';
-import { listJobs } from '../jobs/jobQueue';
 import type { Journal, Store } from '../journal/types';
 import { countPendingPages } from '../pages/pageViews';
 import { readDayState, type DayState } from './dayState';
@@ -20,7 +19,6 @@ export interface HomeView {
   recentDays: CalendarDay[];
   /** Of any date. */
   pendingPageCount: number;
-  pendingPdfCount: number;
   hasSource: boolean;
 }
 
@@ -34,7 +32,6 @@ export async function readHomeView(journal: Journal, today: IsoDate): Promise<Ho
   const recentRange = { firstDate: shiftDate(today, 1 - RECENT_DAY_COUNT), lastDate: today };
   return {
     pendingPageCount: await countPendingPages(journal),
-    pendingPdfCount: (await listJobs(journal, ['renderPdf'])).length,
     today: await readDayState(journal, today),
     recentDays: listCalendarDays(recentRange, (await listMirrors(journal, recentRange)).mirrors),
     hasSource: await hasSourceRecord(journal),

@@ -1,4 +1,5 @@
 import type { DateRange, IsoDate } from '@/utils/dates';
+import { UNREADABLE } from '../crypto/envelope';
 import { pages, type PageRow } from '../database/schema';
 import type { Journal, Store } from '../journal/types';
 import { matchPagesInRange } from '../pages/pageRows';
@@ -12,8 +13,14 @@ import {
   type ThemeShift,
 } from './figures';
 import { readDayInput, readReportInput } from './periodInput';
-import { getMonthPeriod, getPeriodRange, getWeekPeriod, type Period } from './periods';
-import { listMirrors, listPreviousMonthMirrors } from './reflectionRecords';
+import {
+  getDayPeriod,
+  getMonthPeriod,
+  getPeriodRange,
+  getWeekPeriod,
+  type Period,
+} from './periods';
+import { listMirrors, listPreviousMonthMirrors, readReflection } from './reflectionRecords';
 import { readReflectionState, type ReflectionState } from './reflectionState';
 import type { DailyMirror, ReportKind } from './schemas';
 import { findAdjacentWrittenDates, type AdjacentDates } from './writtenDates';
@@ -110,6 +117,7 @@ async function isMirrorExpected(
 ): Promise<boolean> {
   const dayPages = datedPages.filter(({ entryDate }) => entryDate === date);
   if (dayPages.length === 0) return false;
+  if ((await readReflection(store, getDayPeriod(date))) === UNREADABLE) return false;
   if (dayPages.some(({ status }) => status !== 'done')) return true;
   return (await readDayInput(store, date)).inputCount > 0;
 }
