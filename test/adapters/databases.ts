@@ -31,6 +31,7 @@ export function createDatabases(): SqliteDatabases & {
         },
         async close() {
           isOpen = false;
+          if (database.inTransaction) database.exec('ROLLBACK');
         },
       };
     },

@@ -2,7 +2,10 @@ import { createStore } from 'zustand/vanilla';
 import type { Connectivity, Dependencies } from '@/services/dependencies';
 
 /** Receives each request with a function that forwards it to the server. */
-type Interceptor = (request: Request, forwardRequest: () => Promise<Response>) => Promise<Response>;
+export type Interceptor = (
+  request: Request,
+  forwardRequest: () => Promise<Response>,
+) => Promise<Response>;
 
 export class TestNetwork {
   /** `<METHOD> <path>` of each request that the phone made while online. */
