@@ -1,9 +1,12 @@
 import { DarkTheme, ThemeProvider, type ErrorBoundaryProps } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
+import { AppLockGate } from '@/components/lock/AppLockGate';
 import { CrashScreen } from '@/components/shell/CrashScreen';
 import { SessionGate } from '@/components/shell/SessionGate';
 import { colors } from '@/constants/theme';
+import { useAccessMonitor } from '@/hooks/useAccessMonitor';
+import { useReminderScheduling } from '@/hooks/useReminder';
 
 const NAVIGATION_THEME = {
   ...DarkTheme,
@@ -15,10 +18,14 @@ export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactNode {
 }
 
 export default function RootLayout(): ReactNode {
+  useAccessMonitor();
+  useReminderScheduling();
   return (
     <ThemeProvider value={NAVIGATION_THEME}>
       <StatusBar style="light" />
-      <SessionGate />
+      <AppLockGate>
+        <SessionGate />
+      </AppLockGate>
     </ThemeProvider>
   );
 }

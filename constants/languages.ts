@@ -1,4 +1,4 @@
-/** The supported languages by ISO 639-1 code, each with its name in that language. */
+/** The supported languages by ISO 639-1 code, in the order of their English names. */
 export const NATIVE_LANGUAGE_NAMES = {
   af: 'Afrikaans',
   sq: 'Shqip',

@@ -1,6 +1,7 @@
 import { NATIVE_LANGUAGE_NAMES, type LanguageCode } from '@/constants/languages';
 import { MAX_LANGUAGE_COUNT } from '@/constants/limits';
 import { translate } from '@/locales';
+import { foldText } from './textSearch';
 
 /** Other codes that phones report for a supported language. */
 const LANGUAGE_ALIASES = new Map<string, LanguageCode>([
@@ -34,4 +35,19 @@ export function getLanguageName(code: string): string {
 export function selectSupportedLanguages(deviceLanguageCodes: string[]): string[] {
   const codes = [...new Set(deviceLanguageCodes.map(resolveAlias))].filter(isSupportedLanguage);
   return codes.length > 0 ? codes.slice(0, MAX_LANGUAGE_COUNT) : ['en'];
+}
+
+/** Returns `code` itself when the language is not supported. */
+export function getNativeLanguageName(code: string): string {
+  return isSupportedLanguage(code) ? NATIVE_LANGUAGE_NAMES[code] : code;
+}
+
+/** The languages whose name or native name contains `query`: `firstCodes`, then the rest by name. */
+export function searchLanguages(query: string, firstCodes: string[]): string[] {
+  const foldedQuery = foldText(query).trim();
+  return [...new Set([...firstCodes, ...LANGUAGE_CODES])].filter((code) =>
+    [getLanguageName(code), getNativeLanguageName(code)].some((name) =>
+      foldText(name).includes(foldedQuery),
+    ),
+  );
 }

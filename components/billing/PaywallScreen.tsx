@@ -1,50 +1,116 @@
-import { useState, type ReactNode } from 'react';
-import { useJournalMutation } from '@/hooks/useJournalQuery';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+import { spacing } from '@/constants/theme';
+import { useAccess, useJournal } from '@/hooks/useJournal';
+import { usePaywallMutation } from '@/hooks/usePaywallMutation';
 import { translate } from '@/locales';
-import { verifyAccess } from '@/services/billing/access';
+import { startReadOnlyBrowsing } from '@/services/billing/access';
 import type { Plan } from '@/services/billing/billing';
+import { getPaywallReason } from '@/services/billing/purchases';
 import { Button } from '../ui/Button';
-import { ChoiceRow } from '../ui/ChoiceRow';
-import { ErrorNotice } from '../ui/Notice';
+import { navigateBack } from '../ui/Header';
+import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
-import { Text } from '../ui/Text';
-
-const PLANS: Plan[] = ['yearly', 'monthly'];
+import { PaywallIntroduction } from './PaywallIntroduction';
+import { PaywallLinks } from './PaywallLinks';
+import { PaywallNotice } from './PaywallNotice';
+import { PlanPicker } from './PlanPicker';
+import { PurchaseTerms } from './PurchaseTerms';
 
 export function PaywallScreen(): ReactNode {
-  const [selectedPlan, setSelectedPlan] = useState<Plan>('yearly');
-  const purchase = useJournalMutation(async (journal) => {
-    await journal.billing.purchase(selectedPlan);
-    await verifyAccess(journal);
-  });
+  const journal = useJournal();
+  const access = useAccess();
+  const mutation = usePaywallMutation();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [plan, setPlan] = useState<Plan>('yearly');
+  const [isLeaving, setIsLeaving] = useState(false);
+
+  // The journal's routes exist only after the render in which `isBrowsingReadOnly` is set.
+  useEffect(() => {
+    if (isLeaving && access.isBrowsingReadOnly) navigateBack();
+  }, [isLeaving, access.isBrowsingReadOnly]);
+
+  function leavePaywall(): void {
+    startReadOnlyBrowsing(journal);
+    setIsLeaving(true);
+  }
+
+  const { canCharge } = journal.billing;
+  const reason = getPaywallReason(access);
+  const isTrialOffered = reason === 'new';
+  const isUnverified = reason === 'unverified';
+  const canPurchase = isTrialOffered || (canCharge && !isUnverified);
+  const pendingAction = mutation.isPending ? mutation.variables.type : null;
+
+  // The screen stays mounted during its exit transition, and must not describe a lapse meanwhile.
+  if (access.isEntitled) return <Screen />;
+
+  const header = (
+    <View style={styles.header}>
+      {canPurchase && (
+        <Button
+          label={translate(isTrialOffered ? 'billing.notNow' : 'billing.readJournal')}
+          variant="plain"
+          isCompact
+          onPress={leavePaywall}
+        />
+      )}
+    </View>
+  );
+
+  const footer = (
+    <>
+      {canPurchase && (
+        <>
+          <PurchaseTerms plan={plan} isTrial={isTrialOffered} canCharge={canCharge} />
+          <Button
+            label={translate(isTrialOffered ? 'billing.startTrial' : 'billing.subscribe')}
+            isLoading={pendingAction === 'purchase'}
+            isDisabled={mutation.isPending}
+            onPress={() => mutation.mutate({ type: 'purchase', plan })}
+          />
+        </>
+      )}
+      {isUnverified && (
+        <Button
+          label={translate('common.tryAgain')}
+          isLoading={pendingAction === 'verify'}
+          isDisabled={mutation.isPending}
+          onPress={() => mutation.mutate({ type: 'verify' })}
+        />
+      )}
+      {!canPurchase && (
+        <Button
+          label={translate('billing.readJournal')}
+          variant={isUnverified ? 'outline' : 'primary'}
+          onPress={leavePaywall}
+        />
+      )}
+      <PaywallLinks
+        isRestoring={pendingAction === 'restore'}
+        isRestoreDisabled={mutation.isPending}
+        onRestore={() => mutation.mutate({ type: 'restore' })}
+      />
+    </>
+  );
 
   return (
-    <Screen
-      footer={
-        <Button
-          label={translate('billing.startTrial')}
-          isLoading={purchase.isPending}
-          onPress={purchase.mutate}
-        />
-      }
-    >
-      <Text variant="display" role="heading">
-        {translate('billing.title')}
-      </Text>
-      {PLANS.map((plan) => (
-        <ChoiceRow
-          key={plan}
-          role="radio"
-          title={translate(`billing.plans.${plan}.name`)}
-          trailing={<Text variant="title">{translate(`billing.plans.${plan}.price`)}</Text>}
-          isSelected={plan === selectedPlan}
-          onPress={() => setSelectedPlan(plan)}
-        />
-      ))}
-      <Text variant="bodySmall" color="textSecondary" isCentered>
-        {translate('billing.trialTerms')}
-      </Text>
-      <ErrorNotice error={purchase.error} />
+    <Screen header={header} footer={footer} scrollViewRef={scrollViewRef}>
+      <PaywallIntroduction reason={reason} />
+      {canPurchase && <PlanPicker selectedPlan={plan} onSelect={setPlan} />}
+      {!canPurchase && !isUnverified && (
+        <Notice message={translate('billing.results.unavailable')} />
+      )}
+      <PaywallNotice
+        result={mutation.data}
+        error={mutation.error}
+        isUnverified={isUnverified}
+        onLayout={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { minHeight: spacing.md, alignItems: 'flex-end', paddingHorizontal: spacing.sm },
+});

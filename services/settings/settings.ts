@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_LANGUAGE_COUNT } from '@/constants/limits';
 import { getEntryDate, type IsoDate } from '@/utils/dates';
 import { readResponse } from '../api/client';
 import type { User } from '../api/types';
@@ -11,8 +12,8 @@ import type { Journal, Store } from '../journal/types';
 export const ACCOUNT_TARGET_ID = 'account';
 
 const settingsSchema = z.object({
-  languages: z.array(z.string()),
-  dayStartHour: z.number(),
+  languages: z.array(z.string()).min(1).max(MAX_LANGUAGE_COUNT),
+  dayStartHour: z.int().min(0).max(23),
   timezone: z.string(),
 });
 
@@ -25,15 +26,24 @@ export async function readSettings(store: Store, user: User): Promise<Settings> 
   return (await readLocalValue(store, SETTINGS)) ?? settingsSchema.parse(user);
 }
 
-export async function updateSettings(journal: Journal, changes: Partial<Settings>): Promise<void> {
-  await journal.runTransaction(async (transaction) => {
-    const settings = (await readLocalValue(transaction, SETTINGS)) ?? journal.settings.getState();
+/** `update` may be a function, for a change that depends on the latest stored settings. */
+export async function updateSettings(
+  journal: Journal,
+  update: Partial<Settings> | ((settings: Settings) => Partial<Settings>),
+): Promise<void> {
+  const updatedSettings = await journal.runTransaction(async (transaction) => {
+    const storedSettings =
+      (await readLocalValue(transaction, SETTINGS)) ?? journal.settings.getState();
+    const changes = typeof update === 'function' ? update(storedSettings) : update;
+    // A value that the server refuses would block every later change, so it is refused here.
+    const settings = settingsSchema.parse({ ...storedSettings, ...changes });
     const unsentSettings = await readLocalValue(transaction, UNSENT_SETTINGS);
-    await writeLocalValue(transaction, SETTINGS, { ...settings, ...changes });
+    await writeLocalValue(transaction, SETTINGS, settings);
     await writeLocalValue(transaction, UNSENT_SETTINGS, { ...unsentSettings, ...changes });
     await enqueueJob(transaction, 'pushSettings', ACCOUNT_TARGET_ID);
+    return settings;
   });
-  journal.settings.setState(changes);
+  journal.settings.setState(updatedSettings);
 }
 
 /** Takes the server's value of each setting that has no unsent change. */

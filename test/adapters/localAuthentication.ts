@@ -1,5 +1,8 @@
 import type { LocalAuthentication } from '@/services/lock/localAuthentication';
 
 export function createLocalAuthentication(): LocalAuthentication {
-  return { authenticateUser: async () => 'success' };
+  return {
+    authenticateUser: async () => 'success',
+    setAppSwitcherProtection: async () => undefined,
+  };
 }
