@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
+import type { User } from '@/services/api/types';
 import type { Session, SessionState } from '@/services/auth/sessionState';
 import type { Dependencies } from '@/services/dependencies';
 
@@ -13,6 +14,10 @@ export function useSession(): Session {
 
 export function useSessionState(): SessionState {
   return useStore(useSession().state);
+}
+
+export function useSignedInUser(): User | null {
+  return useStore(useSession().state, (state) => ('account' in state ? state.account.user : null));
 }
 
 export function useDependencies(): Dependencies {

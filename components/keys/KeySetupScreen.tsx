@@ -1,38 +1,42 @@
-import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useSession, useSessionState } from '@/hooks/useSession';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '@/constants/theme';
+import { useSessionState } from '@/hooks/useSession';
 import { translate } from '@/locales';
-import { completeKeySetup } from '@/services/auth/keySetup';
 import { encodeRecoveryPhrase } from '@/services/crypto/recoveryPhrase';
+import { OtherAddressButton } from '../auth/OtherAddressButton';
 import { Button } from '../ui/Button';
-import { ErrorNotice, Notice } from '../ui/Notice';
+import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
-import { Text } from '../ui/Text';
 import { PhraseGrid } from './PhraseGrid';
+import { StepHeading } from './StepHeading';
 
+/** The button scrolls with the content, so a small phone shows every word and the warning first. */
 export function KeySetupScreen(): ReactNode {
-  const session = useSession();
   const state = useSessionState();
-  const completion = useMutation({ mutationFn: () => completeKeySetup(session) });
   if (state.status !== 'keySetup') return null;
 
   return (
-    <Screen
-      footer={
-        <Button
-          label={translate('keys.setup.wordsWritten')}
-          isLoading={completion.isPending}
-          onPress={completion.mutate}
-        />
-      }
-    >
-      <Text variant="title" role="heading">
-        {translate('keys.setup.wordsTitle')}
-      </Text>
-      <Text color="textSecondary">{translate('keys.setup.wordsMessage')}</Text>
+    <Screen>
+      <StepHeading
+        label={translate('keys.setup.step', { number: 1 })}
+        title={translate('keys.setup.wordsTitle')}
+        message={translate('keys.setup.wordsMessage')}
+      />
       <PhraseGrid words={encodeRecoveryPhrase(state.contentKey)} />
       <Notice icon="key-outline" message={translate('keys.setup.warning')} />
-      <ErrorNotice error={completion.error} />
+      <View style={styles.actions}>
+        <Button
+          label={translate('keys.setup.wordsWritten')}
+          onPress={() => router.navigate('/key-confirm')}
+        />
+        <OtherAddressButton />
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { marginTop: 'auto', gap: spacing.xs },
+});

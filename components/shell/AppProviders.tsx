@@ -30,8 +30,8 @@ export function AppProviders({ dependencies, children }: Props): ReactNode {
   useEffect(() => {
     const { crashReporter, temporaryFiles } = session.dependencies;
     temporaryFiles.deleteStaleFiles().catch(crashReporter.reportError);
-    loadSession(session).catch(crashReporter.reportError);
-    return () => void closeSession(session).catch(crashReporter.reportError);
+    void loadSession(session);
+    return () => void closeSession(session);
   }, [session]);
 
   return (

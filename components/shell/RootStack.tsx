@@ -15,13 +15,26 @@ export function RootStack({ phase }: { phase: AppPhase }): ReactNode {
       </Stack.Protected>
       <Stack.Protected guard={phase === 'signedOut'}>
         <Stack.Screen name="welcome" />
-        <Stack.Screen name="auth/open" />
+      </Stack.Protected>
+      <Stack.Protected guard={phase === 'awaitingMail'}>
+        <Stack.Screen name="check-inbox" />
       </Stack.Protected>
       <Stack.Protected guard={phase === 'accountDeleted'}>
         <Stack.Screen name="account-deleted" />
       </Stack.Protected>
+      <Stack.Protected guard={phase === 'orphanedJournal'}>
+        <Stack.Screen name="orphaned-journal" />
+      </Stack.Protected>
       <Stack.Protected guard={phase === 'keySetup'}>
         <Stack.Screen name="key-setup" />
+        <Stack.Screen name="key-confirm" />
+      </Stack.Protected>
+      <Stack.Protected guard={phase === 'keyRestore'}>
+        <Stack.Screen name="key-restore" />
+        <Stack.Screen name="key-lost" />
+      </Stack.Protected>
+      <Stack.Protected guard={phase === 'restoringJournal'}>
+        <Stack.Screen name="restoring" />
       </Stack.Protected>
     </Stack>
   );

@@ -12,7 +12,8 @@ import { StorageUnavailableScreen } from './StorageUnavailableScreen';
 export function SessionGate(): ReactNode {
   const state = useSessionState();
   const phase = useAppPhase();
-  const journal = state.status === 'ready' ? state.journal : null;
+  const journal =
+    state.status === 'ready' || state.status === 'restoringJournal' ? state.journal : null;
   useJournalRefresh(journal);
   useEffect(() => {
     if (phase !== 'loading') hideSplashScreen();

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { AppState } from 'react-native';
 import { useSession } from '@/hooks/useSession';
 import { translate } from '@/locales';
 import { loadSession } from '@/services/auth/sessionLifecycle';
@@ -8,6 +9,15 @@ import { Screen } from '../ui/Screen';
 
 export function StorageUnavailableScreen(): ReactNode {
   const session = useSession();
+
+  // iOS can launch the app in the background while the phone, and so the keychain, is locked.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') void loadSession(session);
+    });
+    return () => subscription.remove();
+  }, [session]);
+
   return (
     <Screen
       footer={

@@ -1,29 +1,43 @@
+import { selectSupportedLanguages } from '@/utils/languages';
 import { readResponse } from '../api/client';
 import { createKeyCheck } from '../crypto/keyCheck';
 import { deriveKeys } from '../crypto/keys';
+import type { Dependencies } from '../dependencies';
 import { getErrorCode } from '../errors';
-import { writePreference } from '../preferences';
-import { CURRENT_USER } from './accountStorage';
+import type { Account } from './account';
+import { replaceCurrentUser } from './accountStorage';
 import { loadSession } from './sessionLifecycle';
 import type { Session } from './sessionState';
 
 /** Registers this phone's key. If another phone registered first, the result is Key Restore. */
 export async function completeKeySetup(session: Session): Promise<void> {
   const state = session.state.getState();
-  if (state.status !== 'keySetup')
+  if (state.status !== 'keySetup') {
     throw new Error(`status must be keySetup, received ${state.status}`);
-  const { api, user } = state.account;
+  }
+  const { account, contentKey } = state;
 
-  const keyCheck = createKeyCheck(deriveKeys(user.id, state.contentKey));
+  const { keyCheck } = await readResponse(account.api.GET('/account'));
+  if (keyCheck === null) await initializeAccount(session.dependencies, account, contentKey);
+  await replaceCurrentUser(session.dependencies, await readResponse(account.api.GET('/account')));
+  await loadSession(session);
+}
+
+/** The settings are sent first, so that no account has a key and the server's default settings. */
+async function initializeAccount(
+  { locale }: Dependencies,
+  { api, user }: Account,
+  contentKey: Uint8Array,
+): Promise<void> {
+  const languages = selectSupportedLanguages(locale.getLanguageCodes());
+  await readResponse(
+    api.PATCH('/account', { body: { languages, timezone: locale.getTimezone() } }),
+  );
+
+  const keyCheck = createKeyCheck(deriveKeys(user.id, contentKey));
   try {
     await readResponse(api.PUT('/account/key-check', { body: { keyCheck } }));
   } catch (error) {
     if (getErrorCode(error) !== 'key_check_exists') throw error;
   }
-  await writePreference(
-    session.dependencies,
-    CURRENT_USER,
-    await readResponse(api.GET('/account')),
-  );
-  await loadSession(session);
 }

@@ -1,26 +1,23 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { ApiClient } from '../api/client';
-import type { User } from '../api/types';
 import type { Dependencies } from '../dependencies';
 import type { Journal } from '../journal/types';
-
-export interface Account {
-  user: User;
-  api: ApiClient;
-  abortRequests(): void;
-  /** Ends the session on the server if it can be reached. Works after `abortRequests`. */
-  revokeSession(): Promise<void>;
-}
+import type { Account } from './account';
+import type { SignInRequest } from './accountStorage';
 
 export type SessionState =
   | { status: 'loading' }
   /** The keychain or the database failed. This never means that there is no key. */
   | { status: 'storageUnavailable' }
   | { status: 'signedOut'; lastEmail?: string; hasSessionExpired?: boolean }
+  | { status: 'awaitingMail'; request: SignInRequest }
   | { status: 'accountDeleted' }
+  /** `journal` belongs to a deleted account that had the address of `account`. It is offline. */
+  | { status: 'orphanedJournal'; account: Account; journal: Journal }
   | { status: 'keySetup'; account: Account; contentKey: Uint8Array }
-  | { status: 'keyRestore'; account: Account }
+  /** `hasUnregisteredKey`: this phone started Key Setup, and another phone completed it first. */
+  | { status: 'keyRestore'; account: Account; hasUnregisteredKey: boolean }
+  | { status: 'restoringJournal'; account: Account; journal: Journal }
   | { status: 'ready'; account: Account; journal: Journal };
 
 /** The root of the service layer. There is one for each launch. */
@@ -29,6 +26,8 @@ export interface Session {
   state: StoreApi<SessionState>;
   /** Serializes the transitions of `state`. */
   mutex: Mutex;
+  /** The running or last successful sign-in with a link's token. */
+  linkSignIn: { token: string; result: Promise<void> } | null;
 }
 
 export function createSession(dependencies: Dependencies): Session {
@@ -36,6 +35,7 @@ export function createSession(dependencies: Dependencies): Session {
     dependencies,
     state: createStore<SessionState>(() => ({ status: 'loading' })),
     mutex: new Mutex(),
+    linkSignIn: null,
   };
 }
 
@@ -43,8 +43,32 @@ export function setSessionState({ state }: Session, nextState: SessionState): vo
   state.setState(nextState, true);
 }
 
-export function getAccount(session: Session): Account {
+/** Closes the current state, then enters the one that `getNextState` resolves with. Never rejects. */
+export function runTransition(
+  session: Session,
+  getNextState: () => Promise<SessionState>,
+): Promise<void> {
+  return session.mutex.runExclusive(async () => {
+    const state = session.state.getState();
+    setSessionState(session, { status: 'loading' });
+    try {
+      if ('account' in state) state.account.abortRequests();
+      if ('journal' in state) await state.journal.close();
+      setSessionState(session, await getNextState());
+    } catch (error) {
+      session.dependencies.crashReporter.reportError(error);
+      setSessionState(session, { status: 'storageUnavailable' });
+    }
+  });
+}
+
+export function findAccount(session: Session): Account | null {
   const state = session.state.getState();
-  if (!('account' in state)) throw new Error(`The status ${state.status} has no account`);
-  return state.account;
+  return 'account' in state ? state.account : null;
+}
+
+export function getAccount(session: Session): Account {
+  const account = findAccount(session);
+  if (!account) throw new Error(`The status ${session.state.getState().status} has no account`);
+  return account;
 }

@@ -4,8 +4,10 @@ import { pages, type JobType } from '../database/schema';
 import { listJobs } from '../jobs/jobQueue';
 import type { Journal, Store } from '../journal/types';
 import { countPages } from '../pages/pageRows';
+import { replaceCurrentUser } from './accountStorage';
+import { readSessionState } from './readSessionState';
 import { eraseLocalAccount } from './sessionLifecycle';
-import { getAccount, type Session } from './sessionState';
+import { getAccount, runTransition, type Session } from './sessionState';
 
 const CHANGE_JOB_TYPES: JobType[] = [
   'deletePage',
@@ -31,7 +33,18 @@ export async function readUnsentData(store: Store): Promise<UnsentData> {
 /** Erases the account from this phone. The state changes without waiting for the server. */
 export async function signOut(session: Session): Promise<void> {
   const account = getAccount(session);
-  await Promise.all([eraseLocalAccount(session, account.user.id), account.revokeSession()]);
+  await eraseLocalAccount(session, account.user.id);
+  await account.revokeSession();
+}
+
+/** Ends the session, and keeps the key and the journal for the account's next sign-in. */
+export async function deactivateAccount(session: Session): Promise<void> {
+  const account = getAccount(session);
+  await runTransition(session, async () => {
+    await replaceCurrentUser(session.dependencies, null);
+    return readSessionState(session);
+  });
+  await account.revokeSession();
 }
 
 export async function signOutOtherPhones({ api }: Journal): Promise<void> {

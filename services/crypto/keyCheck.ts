@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import type { User } from '../api/types';
 import { decryptJson, encryptJson, isReadable, type ObjectName } from './envelope';
-import type { JournalKeys } from './keys';
+import { deriveKeys, type JournalKeys } from './keys';
 
 const KNOWN_VALUE = 'longhand';
 const OBJECT_NAME: ObjectName = { kind: 'keyCheck', id: 'account' };
@@ -9,6 +10,12 @@ export function createKeyCheck(keys: JournalKeys): string {
   return encryptJson(keys, OBJECT_NAME, KNOWN_VALUE);
 }
 
-export function matchesKeyCheck(keys: JournalKeys, keyCheck: string): boolean {
-  return isReadable(decryptJson(keys, OBJECT_NAME, keyCheck, z.literal(KNOWN_VALUE)));
+/** Returns null unless `contentKey` decrypts the user's `keyCheck`. */
+export function deriveVerifiedKeys(
+  { id, keyCheck }: Pick<User, 'id' | 'keyCheck'>,
+  contentKey: Uint8Array,
+): JournalKeys | null {
+  if (keyCheck === null) return null;
+  const keys = deriveKeys(id, contentKey);
+  return isReadable(decryptJson(keys, OBJECT_NAME, keyCheck, z.literal(KNOWN_VALUE))) ? keys : null;
 }

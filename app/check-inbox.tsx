@@ -1,0 +1,1 @@
+export { CheckInboxScreen as default } from '@/components/auth/CheckInboxScreen';

@@ -1,0 +1,1 @@
+export { KeyConfirmScreen as default } from '@/components/keys/KeyConfirmScreen';

@@ -1,0 +1,1 @@
+export { KeyRestoreScreen as default } from '@/components/keys/KeyRestoreScreen';

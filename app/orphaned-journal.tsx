@@ -1,0 +1,1 @@
+export { OrphanedJournalScreen as default } from '@/components/auth/OrphanedJournalScreen';

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, spacing } from '@/constants/theme';
+import { translate } from '@/locales';
+import type { WordQuestion } from '@/services/auth/phraseChallenge';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+interface Props {
+  question: WordQuestion;
+  selectedWord: string | undefined;
+  isWrong: boolean;
+  onSelect: (word: string) => void;
+}
+
+export function WordChoice({ question, selectedWord, isWrong, onSelect }: Props): ReactNode {
+  const label = translate('keys.setup.wordNumber', { number: question.wordIndex + 1 });
+  const selectedStyle = isWrong ? styles.wrong : styles.selected;
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      <Text variant="heading" color={isWrong ? 'danger' : 'textPrimary'}>
+        {label}
+      </Text>
+      <View style={styles.options}>
+        {question.options.map((word) => {
+          const isSelected = word === selectedWord;
+          return (
+            <Touchable
+              key={word}
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => onSelect(word)}
+              style={[styles.option, isSelected && selectedStyle]}
+            >
+              <Text
+                color={isSelected ? 'background' : 'textPrimary'}
+                isStrong={isSelected}
+                isCentered
+              >
+                {word}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: spacing.sm },
+  options: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: spacing.sm,
+    columnGap: spacing.xs,
+  },
+  option: {
+    minWidth: '31.6%',
+    paddingHorizontal: 2,
+    borderRadius: radii.md,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.surface,
+  },
+  selected: { backgroundColor: colors.accent, borderColor: colors.accent },
+  wrong: { backgroundColor: colors.danger, borderColor: colors.danger },
+});
