@@ -2,7 +2,19 @@ import * as ExpoNotifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { notifications } from './notifications';
 
-jest.mock('expo-notifications');
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { NONE: 2, DEFAULT: 5 },
+  SchedulableTriggerInputTypes: { DAILY: 'daily' },
+  addNotificationResponseReceivedListener: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+}));
 
 const REMINDER = { title: 'Title', body: 'Body', hour: 20, minute: 30 };
 
