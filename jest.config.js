@@ -16,6 +16,8 @@ function createProject(platform) {
     testMatch: ['**/*.test.tsx'],
     testEnvironment: '<rootDir>/test/jest/environment.ts',
     resolver: 'react-native-worklets/jest/resolver',
+    // `renderRouter` installs fake timers, and Node's `clearImmediate` hangs on a fake handle.
+    fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate'] },
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
     modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/dist/', '<rootDir>/dev/dist/'],
     transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
