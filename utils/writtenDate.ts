@@ -4,6 +4,7 @@ import { formatIsoDate, parseIsoDate, shiftDate, type IsoDate } from './dates';
 
 /** A date further than this before the previous page's date belongs to the next year. */
 const MAX_BACKWARD_DAY_COUNT = 60;
+const DAYS_PER_YEAR = 365;
 
 /** The date in a page's heading. */
 export interface WrittenDate {
@@ -35,8 +36,11 @@ export function resolveBatchDate(
 
   const previousYear = parseIsoDate(previousDate).getFullYear();
   const earliestDate = shiftDate(previousDate, -MAX_BACKWARD_DAY_COUNT);
+  const latestDate = shiftDate(earliestDate, DAYS_PER_YEAR);
   const candidates = [previousYear - 1, previousYear, previousYear + 1].map((year) =>
     convertWrittenDate(writtenDate, year, today),
   );
-  return candidates.find((date) => date !== null && date >= earliestDate) ?? null;
+  return (
+    candidates.find((date) => date !== null && date >= earliestDate && date <= latestDate) ?? null
+  );
 }

@@ -16,7 +16,7 @@ import { MonthPicker } from './MonthPicker';
 const CALENDAR_HEIGHT = 332;
 
 interface Props {
-  selectedDate: IsoDate;
+  selectedDate: IsoDate | null;
   onSelect: (date: IsoDate) => void;
 }
 
@@ -24,7 +24,7 @@ interface Props {
 export function DatePicker({ selectedDate, onSelect }: Props): ReactNode {
   const today = useToday();
   const yesterday = shiftDate(today, -1);
-  const [month, setMonth] = useState(getMonth(selectedDate));
+  const [month, setMonth] = useState(getMonth(selectedDate ?? today));
   const [isChoosingMonth, setIsChoosingMonth] = useState(false);
 
   function selectMonth(selectedMonth: IsoMonth): void {

@@ -1,29 +1,61 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useJournalMutation } from '@/hooks/useJournalQuery';
+import { useAccess, useIsOnline } from '@/hooks/useJournal';
 import { translate } from '@/locales';
-import { importImage } from '@/services/imports/importImage';
-import { getToday } from '@/services/settings/settings';
-import { Header, navigateBack } from '../ui/Header';
-import { ListRow } from '../ui/ListRow';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { Header } from '../ui/Header';
 import { ErrorNotice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
+import { Text } from '../ui/Text';
+import { OpeningPlaceholder } from './OpeningPlaceholder';
+import { PageSourceList, type PageSource } from './PageSourceList';
 import { ProcessingNoticeSheet } from './ProcessingNoticeSheet';
 
-export function AddPageScreen(): ReactNode {
-  const libraryImport = useJournalMutation(async (journal) => {
-    const files = await journal.dependencies.filePicker.pickImages();
-    for (const { uri } of files) await importImage(journal, uri, getToday(journal));
-    if (files.length > 0) navigateBack();
-  });
+interface Props {
+  /** True from the moment a picker opens until its files have been checked. */
+  isBusy: boolean;
+  error: Error | null;
+  onOpenSource: (source: PageSource) => void;
+}
+
+export function AddPageScreen({ isBusy, error, onOpenSource }: Props): ReactNode {
+  const { isEntitled } = useAccess();
+  const isOnline = useIsOnline();
+  const header = <Header title={translate('capture.title')} />;
+
+  if (!isEntitled) {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          icon="camera-outline"
+          title={translate('capture.readOnly.title')}
+          message={translate('capture.readOnly.message')}
+        >
+          <Button
+            label={translate('capture.readOnly.action')}
+            onPress={() => router.push('/paywall')}
+          />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  if (isBusy) {
+    return (
+      <Screen header={header}>
+        <OpeningPlaceholder />
+      </Screen>
+    );
+  }
   return (
-    <Screen header={<Header title={translate('capture.title')} />}>
-      <ListRow
-        icon="images-outline"
-        title={translate('capture.library.title')}
-        subtitle={translate('capture.library.subtitle')}
-        onPress={libraryImport.mutate}
-      />
-      <ErrorNotice error={libraryImport.error} />
+    <Screen header={header}>
+      <ErrorNotice error={error} />
+      <PageSourceList onSelect={onOpenSource} />
+      {!isOnline && (
+        <Text variant="bodySmall" color="textTertiary" isCentered>
+          {translate('capture.offline')}
+        </Text>
+      )}
       <ProcessingNoticeSheet />
     </Screen>
   );

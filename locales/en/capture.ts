@@ -42,7 +42,6 @@ export const capture = {
   },
   review: {
     title: 'Page %{number} of %{count}',
-    rejectedPage: 'Page %{number}, not added',
     addMore: 'Add more pages',
     save: { one: 'Add 1 page', other: 'Add %{count} pages' },
     saveWithPdf: 'Add to journal',

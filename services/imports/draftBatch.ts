@@ -24,7 +24,7 @@ export interface BatchState {
 /** A file or page that was not accepted. */
 export interface Rejection {
   name: string | null;
-  pdfPageIndex?: number | null;
+  pdfPageIndex: number | null;
   errorCode: ErrorCode;
 }
 
@@ -52,7 +52,11 @@ export class DraftBatch {
       try {
         rejections.push(...(await this.addFile(file, signal)));
       } catch (error) {
-        rejections.push({ name: file.name, errorCode: this.classifyError(error) });
+        rejections.push({
+          name: file.name,
+          pdfPageIndex: null,
+          errorCode: this.classifyError(error),
+        });
       }
     }
     this.state.setState({ progress: null });

@@ -1,5 +1,5 @@
 import { v4 as generateUuid } from 'uuid';
-import type { IsoDate } from '@/utils/dates';
+import { shiftDate, type IsoDate } from '@/utils/dates';
 import type { SourceKind } from '../api/types';
 import { pages } from '../database/schema';
 import { AppError } from '../errors';
@@ -64,7 +64,11 @@ async function insertPage(transaction: Transaction, page: NewPage & { id: string
     isImageUnsent: true,
     blockReason: isOverLimit ? 'daily_page_limit' : null,
   });
-  if (!isOverLimit) {
-    await enqueuePageJob(transaction, isUndated ? 'recognizePage' : 'uploadPage', page);
+  if (isUndated) {
+    // Jobs run latest date first. On the day before, an old notebook delays neither today's pages
+    // nor today's mirror, and is read to its end before any of its own mirrors is generated.
+    await enqueuePageJob(transaction, 'recognizePage', { id, entryDate: shiftDate(entryDate, -1) });
+  } else if (!isOverLimit) {
+    await enqueuePageJob(transaction, 'uploadPage', page);
   }
 }

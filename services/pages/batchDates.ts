@@ -4,7 +4,7 @@ import { resolveBatchDate } from '@/utils/writtenDate';
 import { isReadable } from '../crypto/envelope';
 import { pages, type PageRow } from '../database/schema';
 import type { Transaction } from '../journal/types';
-import { isEntryDateFull } from './pageRows';
+import { getPageRow, isEntryDateFull } from './pageRows';
 import { enqueuePageJob, updatePageRow } from './pageWrites';
 import { decryptTranscript } from './transcript';
 
@@ -15,8 +15,9 @@ export async function assignBatchDates(
   currentTime: Date,
 ): Promise<void> {
   if (batchId === null) return;
+  const { id, entryDate, isUndated, status, blockReason } = pages;
   const batchPages = await transaction.database
-    .select()
+    .select({ id, entryDate, isUndated, status, blockReason })
     .from(pages)
     .where(eq(pages.batchId, batchId))
     .orderBy(pages.createdAt);
@@ -24,9 +25,17 @@ export async function assignBatchDates(
   let previousDate: IsoDate | null = null;
   for (const page of batchPages) {
     if (page.isUndated && page.status === 'queued') return;
-    previousDate = page.isUndated
-      ? await assignPageDate(transaction, page, previousDate, formatIsoDate(currentTime))
-      : page.entryDate;
+    if (!page.isUndated) {
+      previousDate = page.entryDate;
+    } else if (page.blockReason !== 'date_required' || previousDate !== null) {
+      const row = await getPageRow(transaction, page.id);
+      previousDate = await assignPageDate(
+        transaction,
+        row,
+        previousDate,
+        formatIsoDate(currentTime),
+      );
+    }
   }
 }
 
@@ -37,8 +46,6 @@ async function assignPageDate(
   previousDate: IsoDate | null,
   latestDate: IsoDate,
 ): Promise<IsoDate | null> {
-  if (page.blockReason === 'date_required' && previousDate === null) return null;
-
   const transcript = decryptTranscript(transaction.keys, page);
   // A page that could not be read may start a new entry, so it does not inherit a date.
   const entryDate = isReadable(transcript)

@@ -1,1 +1,1 @@
-export { AddPageScreen as default } from '@/components/capture/AddPageScreen';
+export { CaptureFlow as default } from '@/components/capture/CaptureFlow';

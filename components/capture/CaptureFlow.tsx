@@ -1,0 +1,138 @@
+import { useCameraPermissions } from 'expo-camera';
+import { router } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useDraftBatch } from '@/hooks/useDraftBatch';
+import { useJournalMutation } from '@/hooks/useJournalQuery';
+import { useRecoveredImages } from '@/hooks/useRecoveredImages';
+import { useDependencies } from '@/hooks/useSession';
+import { useToday } from '@/hooks/useToday';
+import { translate } from '@/locales';
+import type { PickedFile } from '@/services/imports/filePicker';
+import type { DateChoice } from '@/services/imports/saveDraft';
+import type { IsoDate } from '@/utils/dates';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { navigateBack } from '../ui/Header';
+import { AddPageScreen } from './AddPageScreen';
+import { CameraDeniedSheet } from './CameraDeniedSheet';
+import { CameraScreen } from './CameraScreen';
+import type { PageSource } from './PageSourceList';
+import { RejectionSheet } from './RejectionSheet';
+import { ReviewScreen } from './ReviewScreen';
+import { SavingScreen } from './SavingScreen';
+
+/** Add Page, the camera and Review are steps of one route, so one guard covers every way out. */
+export function CaptureFlow(): ReactNode {
+  const { filePicker } = useDependencies();
+  const today = useToday();
+  const { batch, drafts, progress } = useDraftBatch();
+  const [, requestCameraPermission] = useCameraPermissions({ get: false });
+  const [cameraState, setCameraState] = useState<'closed' | 'open' | 'denied'>('closed');
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const [dateChoice, setDateChoice] = useState({ entryDate: today, usesWrittenDates: false });
+
+  const opening = useJournalMutation(async (_journal, getFiles: () => Promise<PickedFile[]>) =>
+    batch.addFiles(await getFiles()),
+  );
+  const saving = useJournalMutation(() => batch.saveDrafts(dateChoice));
+  const { mutate: openFiles } = opening;
+  const hasDrafts = drafts.length > 0;
+  const savedCount = saving.data?.savedCount ?? 0;
+  const isSaved = !hasDrafts && savedCount > 0;
+  const isFinished = isSaved && saving.data?.rejections.length === 0;
+
+  useRecoveredImages(openFiles);
+  useEffect(() => {
+    if (isFinished) navigateToSavedPages(dateChoice, today);
+  }, [isFinished, dateChoice, today]);
+  usePreventRemove(hasDrafts || cameraState === 'open', () => {
+    if (cameraState === 'open') setCameraState('closed');
+    else setIsConfirmingDiscard(true);
+  });
+
+  async function openSource(source: PageSource): Promise<void> {
+    if (source === 'camera') {
+      setCameraState((await requestCameraPermission()).granted ? 'open' : 'denied');
+      return;
+    }
+    setCameraState('closed');
+    openFiles(source === 'library' ? filePicker.pickImages : filePicker.pickDocuments);
+  }
+
+  function closeRejections(): void {
+    if (isSaved) navigateToSavedPages(dateChoice, today);
+    opening.reset();
+    saving.reset();
+  }
+
+  function discardDrafts(): void {
+    setIsConfirmingDiscard(false);
+    void batch.discardDrafts();
+  }
+
+  function renderStep(): ReactNode {
+    if (saving.isPending || isFinished) {
+      const idleProgress = { completedCount: savedCount, totalCount: savedCount + drafts.length };
+      return <SavingScreen progress={progress ?? idleProgress} />;
+    }
+    if (cameraState === 'open') {
+      return (
+        <CameraScreen
+          drafts={drafts}
+          isBusy={opening.isPending}
+          error={opening.error}
+          onCapture={openFiles}
+          onOpenLibrary={() => openSource('library')}
+          onClose={() => setCameraState('closed')}
+        />
+      );
+    }
+    const stepProps = { isBusy: opening.isPending, error: opening.error, onOpenSource: openSource };
+    if (!hasDrafts) return <AddPageScreen {...stepProps} />;
+    return (
+      <ReviewScreen
+        {...stepProps}
+        batch={batch}
+        drafts={drafts}
+        progress={progress}
+        dateChoice={dateChoice}
+        onChangeDate={setDateChoice}
+        onSave={saving.mutate}
+      />
+    );
+  }
+
+  return (
+    <>
+      {renderStep()}
+      <RejectionSheet
+        rejections={saving.data?.rejections ?? opening.data ?? []}
+        savedCount={savedCount}
+        remainingCount={drafts.length}
+        onClose={closeRejections}
+      />
+      <CameraDeniedSheet
+        isOpen={cameraState === 'denied'}
+        onOpenLibrary={() => openSource('library')}
+        onClose={() => setCameraState('closed')}
+      />
+      <ConfirmSheet
+        isOpen={isConfirmingDiscard && hasDrafts}
+        title={translate('capture.discard.title', { count: drafts.length })}
+        message={translate('capture.discard.message', { count: drafts.length })}
+        confirmLabel={translate('capture.discard.confirm')}
+        cancelLabel={translate('capture.discard.cancel')}
+        isDestructive
+        onConfirm={discardDrafts}
+        onClose={() => setIsConfirmingDiscard(false)}
+      />
+    </>
+  );
+}
+
+/** Pages of another day would not appear on the previous screen, so their own screen opens. */
+function navigateToSavedPages({ entryDate, usesWrittenDates }: DateChoice, today: IsoDate): void {
+  if (usesWrittenDates) router.replace('/pending');
+  else if (entryDate !== today) router.replace(`/day/${entryDate}`);
+  else navigateBack();
+}
