@@ -1,5 +1,5 @@
 import { useCameraPermissions } from 'expo-camera';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useDraftBatch } from '@/hooks/useDraftBatch';
@@ -10,7 +10,7 @@ import { useToday } from '@/hooks/useToday';
 import { translate } from '@/locales';
 import type { PickedFile } from '@/services/imports/filePicker';
 import type { DateChoice } from '@/services/imports/saveDraft';
-import type { IsoDate } from '@/utils/dates';
+import { isEntryDate, type IsoDate } from '@/utils/dates';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { navigateBack } from '../ui/Header';
 import { AddPageScreen } from './AddPageScreen';
@@ -24,12 +24,12 @@ import { SavingScreen } from './SavingScreen';
 /** Add Page, the camera and Review are steps of one route, so one guard covers every way out. */
 export function CaptureFlow(): ReactNode {
   const { filePicker } = useDependencies();
-  const today = useToday();
+  const initialDate = useInitialDate();
   const { batch, drafts, progress } = useDraftBatch();
   const [, requestCameraPermission] = useCameraPermissions({ get: false });
   const [cameraState, setCameraState] = useState<'closed' | 'open' | 'denied'>('closed');
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const [dateChoice, setDateChoice] = useState({ entryDate: today, usesWrittenDates: false });
+  const [dateChoice, setDateChoice] = useState({ entryDate: initialDate, usesWrittenDates: false });
 
   const opening = useJournalMutation(async (_journal, getFiles: () => Promise<PickedFile[]>) =>
     batch.addFiles(await getFiles()),
@@ -43,8 +43,8 @@ export function CaptureFlow(): ReactNode {
 
   useRecoveredImages(openFiles);
   useEffect(() => {
-    if (isFinished) navigateToSavedPages(dateChoice, today);
-  }, [isFinished, dateChoice, today]);
+    if (isFinished) navigateToSavedPages(dateChoice, initialDate);
+  }, [isFinished, dateChoice, initialDate]);
   usePreventRemove(hasDrafts || cameraState === 'open', () => {
     if (cameraState === 'open') setCameraState('closed');
     else setIsConfirmingDiscard(true);
@@ -60,7 +60,7 @@ export function CaptureFlow(): ReactNode {
   }
 
   function closeRejections(): void {
-    if (isSaved) navigateToSavedPages(dateChoice, today);
+    if (isSaved) navigateToSavedPages(dateChoice, initialDate);
     opening.reset();
     saving.reset();
   }
@@ -106,7 +106,7 @@ export function CaptureFlow(): ReactNode {
     <>
       {renderStep()}
       <RejectionSheet
-        rejections={saving.data?.rejections ?? opening.data ?? []}
+        rejections={[...(opening.data ?? []), ...(saving.data?.rejections ?? [])]}
         savedCount={savedCount}
         remainingCount={drafts.length}
         onClose={closeRejections}
@@ -130,9 +130,20 @@ export function CaptureFlow(): ReactNode {
   );
 }
 
+/** The route's `date` if it is a valid past date, else the day on which the screen opened. */
+function useInitialDate(): IsoDate {
+  const today = useToday();
+  const { date } = useLocalSearchParams();
+  const [initialDate] = useState(isEntryDate(date) && date <= today ? date : today);
+  return initialDate;
+}
+
 /** Pages of another day would not appear on the previous screen, so their own screen opens. */
-function navigateToSavedPages({ entryDate, usesWrittenDates }: DateChoice, today: IsoDate): void {
+function navigateToSavedPages(
+  { entryDate, usesWrittenDates }: DateChoice,
+  initialDate: IsoDate,
+): void {
   if (usesWrittenDates) router.replace('/pending');
-  else if (entryDate !== today) router.replace(`/day/${entryDate}`);
+  else if (entryDate !== initialDate) router.replace(`/day/${entryDate}`);
   else navigateBack();
 }

@@ -60,12 +60,13 @@ export function CropEditor({ draft, onChange }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  backdrop: { flexGrow: 1, minHeight: 180, backgroundColor: colors.imageBackdrop },
+  backdrop: { flexGrow: 1, minHeight: 170, backgroundColor: colors.imageBackdrop },
   placeholder: {
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.sm,
-    padding: spacing.lg,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
   },
   editor: { padding: HANDLE_RADIUS },
   hidden: { opacity: 0 },

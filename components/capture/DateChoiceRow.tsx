@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { MAX_PAGES_PER_ENTRY_DATE } from '@/constants/limits';
 import { useToday } from '@/hooks/useToday';
 import { translate } from '@/locales';
 import type { DateChoice } from '@/services/imports/saveDraft';
@@ -11,13 +12,18 @@ import { Sheet } from '../ui/Sheet';
 
 interface Props {
   dateChoice: DateChoice;
+  pageCount: number;
   onChange: (dateChoice: DateChoice) => void;
 }
 
-export function DateChoiceRow({ dateChoice, onChange }: Props): ReactNode {
+export function DateChoiceRow({ dateChoice, pageCount, onChange }: Props): ReactNode {
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
   const { entryDate, usesWrittenDates } = dateChoice;
+  const isOverLimit = !usesWrittenDates && pageCount > MAX_PAGES_PER_ENTRY_DATE;
+  const detail = usesWrittenDates
+    ? translate('capture.date.writtenDatesDetail')
+    : formatDateWithOptionalYear(entryDate, 'weekdayDayMonth', today);
 
   function selectChoice(selectedChoice: DateChoice): void {
     setIsOpen(false);
@@ -30,10 +36,11 @@ export function DateChoiceRow({ dateChoice, onChange }: Props): ReactNode {
         icon="calendar-outline"
         title={getChoiceTitle(dateChoice, today)}
         subtitle={
-          usesWrittenDates
-            ? translate('capture.date.writtenDatesDetail')
-            : formatDateWithOptionalYear(entryDate, 'weekdayDayMonth', today)
+          isOverLimit
+            ? translate('capture.date.overLimit', { count: MAX_PAGES_PER_ENTRY_DATE })
+            : detail
         }
+        subtitleColor={isOverLimit ? 'accent' : 'textSecondary'}
         onPress={() => setIsOpen(true)}
       />
       <Sheet

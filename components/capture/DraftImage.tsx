@@ -40,6 +40,11 @@ export function DraftImage({ draft: { uri, rotation }, size, onLoad, onError }: 
 }
 
 const styles = StyleSheet.create({
-  frame: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
   image: { position: 'absolute', backgroundColor: colors.white },
 });

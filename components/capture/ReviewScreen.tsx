@@ -116,7 +116,11 @@ export function ReviewScreen(props: Props): ReactNode {
               onRotate={() => editSelected(rotateEdit(draft))}
               onOpenTool={setOpenPanel}
             />
-            <DateChoiceRow dateChoice={props.dateChoice} onChange={props.onChangeDate} />
+            <DateChoiceRow
+              dateChoice={props.dateChoice}
+              pageCount={drafts.length}
+              onChange={props.onChangeDate}
+            />
           </View>
         )}
       </ScrollView>

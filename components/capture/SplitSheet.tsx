@@ -38,7 +38,7 @@ export function SplitSheet({ batch, drafts, selectedDraft, onClose }: Props): Re
       />
       {splittableIds.length > 1 && (
         <Button
-          label={translate('capture.split.all', { count: splittableIds.length })}
+          label={translate('capture.split.all')}
           variant="outline"
           onPress={() => splitSpreads(splittableIds)}
         />

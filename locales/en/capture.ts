@@ -64,7 +64,7 @@ export const capture = {
       'An open notebook is cut down the middle into two pages. You can adjust each afterwards.',
     rightToLeft: 'The right page comes first',
     current: 'Split this photo',
-    all: 'Split all %{count} photos',
+    all: 'Split every photo',
   },
   arrange: {
     action: 'Arrange',
@@ -82,6 +82,7 @@ export const capture = {
     today: 'Written today',
     yesterday: 'Written yesterday',
     earlier: 'Written earlier',
+    overLimit: 'One day holds %{count} pages',
     useWrittenDates: 'Use the dates on the pages',
     writtenDatesHint: 'A page without one follows the page before',
     writtenDates: 'Dated as written',
@@ -108,8 +109,8 @@ export const capture = {
     title: { one: 'One could not be added', other: '%{count} could not be added' },
     saved: { one: '1 page was added.', other: '%{count} pages were added.' },
     remaining: {
-      one: '1 page is still here to add.',
-      other: '%{count} pages are still here to add.',
+      one: '1 page is still in review.',
+      other: '%{count} pages are still in review.',
     },
     photo: 'Photo',
     pdfPage: '%{name}, page %{number}',
