@@ -20,7 +20,6 @@ export interface FileStore {
   /** Atomic: after a crash the file is complete or absent. A full disk is `storage_full`. */
   writeFile(path: string, content: Uint8Array): Promise<void>;
   deleteFile(path: string): Promise<void>;
-  listFileNames(directory: string): Promise<string[]>;
   deleteDirectory(directory: string): Promise<void>;
 }
 

@@ -14,7 +14,5 @@ export const fileStore: FileStore = {
       throw isQuotaExceeded ? new AppError('storage_full', error.message) : error;
     }),
   deleteFile: (path) => del(path),
-  listFileNames: async (directory) =>
-    (await listPaths(directory)).map((path) => path.slice(directory.length + 1)),
   deleteDirectory: async (directory) => delMany(await listPaths(directory)),
 };

@@ -23,7 +23,9 @@ const MIGRATIONS = [
     is_unconfirmed INTEGER NOT NULL DEFAULT 0,
     transcript TEXT
   );
-  CREATE INDEX pages_entry_date ON pages (entry_date, created_at, id);
+  -- Covers the queries of calendars and reports, so that they read no transcript.
+  CREATE INDEX pages_entry_date ON pages
+    (entry_date, created_at, id, is_undated, block_reason, version, status, content_hash);
   CREATE INDEX pages_content_hash ON pages (content_hash);
   CREATE INDEX pages_batch ON pages (batch_id) WHERE batch_id IS NOT NULL;
   CREATE INDEX pages_unfinished ON pages (id)
@@ -68,6 +70,7 @@ const MIGRATIONS = [
   );
   CREATE INDEX jobs_date ON jobs (type, first_date DESC);
   CREATE INDEX jobs_target ON jobs (target_id);
+  CREATE INDEX jobs_run_at ON jobs (run_at);
 
   CREATE TABLE local_values (key TEXT PRIMARY KEY NOT NULL, ciphertext TEXT NOT NULL);
   `,

@@ -53,10 +53,5 @@ export const fileStore: FileStore = {
 
   deleteFile: async (path) => deleteIfPresent(getFile(path)),
 
-  async listFileNames(path) {
-    const directory = getDirectory(path);
-    return directory.exists ? directory.list().map(({ name }) => name) : [];
-  },
-
   deleteDirectory: async (path) => deleteIfPresent(getDirectory(path)),
 };

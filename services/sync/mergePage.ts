@@ -28,6 +28,12 @@ export async function mergeServerPage(
 
   const lostChanges = findLostChanges(transaction.keys, storedPage, serverPage);
   const page = { ...storedPage, ...lostChanges };
+  const transcriptFields = mergeTranscriptFields(transaction.keys, page, serverPage);
+  // New text for the same image settles a page that this phone has queued or failed to read.
+  const isDoneElsewhere =
+    status === 'done' &&
+    contentHash === page.contentHash &&
+    { ...page, ...transcriptFields }.transcript !== page.transcript;
   const mergedPage = await updatePageRow(transaction, storedPage, {
     ...lostChanges,
     changeNumber,
@@ -37,8 +43,8 @@ export async function mergeServerPage(
     ...(page.version === null && { blockReason: null }),
     ...(!page.isImageUnsent && { contentHash }),
     ...(!page.isEntryDateUnsent && { entryDate }),
-    ...(!page.isStatusUnsent && { status, errorCode }),
-    ...mergeTranscriptFields(transaction.keys, page, serverPage),
+    ...((!page.isStatusUnsent || isDoneElsewhere) && { status, errorCode }),
+    ...transcriptFields,
   });
 
   const hasNewContent =
@@ -60,11 +66,12 @@ function findLostChanges(keys: JournalKeys, page: PageRow, serverPage: ApiPage):
   const isImageLost =
     page.contentHash !== serverPage.contentHash &&
     (isServerCopyOlder || serverPage.contentHash === getLostImageHash(keys, page.id));
+  const isStatusLost = (isLost('status') || isLost('errorCode')) && page.status !== 'queued';
   return {
     ...(isImageLost && { isImageUnsent: true }),
     ...(isLost('transcript') && { isTranscriptUnsent: true }),
     ...(isLost('entryDate') && { isEntryDateUnsent: true }),
-    ...(isLost('status') && page.status !== 'queued' && { isStatusUnsent: true }),
+    ...(isStatusLost && { isStatusUnsent: true }),
   };
 }
 

@@ -12,7 +12,7 @@ import { mergePageBatch, mergeRecordBatch } from './mergeBatch';
 import { finishRecovery, startRecovery } from './recovery';
 
 /** Items for each transaction. Reads and user actions wait while a transaction is open. */
-const MERGE_BATCH_SIZE = 25;
+const MERGE_BATCH_SIZE = 20;
 
 interface ChangeFeed<Item> {
   storedCursor: LocalValue<string>;

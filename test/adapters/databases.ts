@@ -11,6 +11,7 @@ export function createDatabases(): SqliteDatabases & {
     async openDatabase(name) {
       const database = databasesByName.get(name) ?? new Libsql(':memory:');
       databasesByName.set(name, database);
+      const preparedStatements = new Map<string, ReturnType<typeof prepareStatement>>();
       let isOpen = true;
 
       function assertOpen(): void {
@@ -20,10 +21,9 @@ export function createDatabases(): SqliteDatabases & {
       return {
         async runQuery(sql, params) {
           assertOpen();
-          const statement = database.prepare(sql);
-          if (statement.columns().length > 0) return statement.raw().all(params) as SqliteValue[][];
-          statement.run(params);
-          return [];
+          const runStatement = preparedStatements.get(sql) ?? prepareStatement(database, sql);
+          preparedStatements.set(sql, runStatement);
+          return runStatement(params);
         },
         async runScript(sql) {
           assertOpen();
@@ -38,5 +38,15 @@ export function createDatabases(): SqliteDatabases & {
     async deleteDatabase(name) {
       databasesByName.delete(name);
     },
+  };
+}
+
+function prepareStatement(database: Libsql.Database, sql: string) {
+  const statement = database.prepare(sql);
+  const returnsRows = statement.columns().length > 0;
+  return (params: SqliteValue[]): SqliteValue[][] => {
+    if (returnsRows) return statement.raw().all(params) as SqliteValue[][];
+    statement.run(params);
+    return [];
   };
 }

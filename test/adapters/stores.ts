@@ -20,8 +20,6 @@ export function createFileStore(): FileStore & { files: Map<string, Uint8Array> 
     readFile: async (path) => files.get(path) ?? null,
     writeFile: async (path, content) => void files.set(path, content),
     deleteFile: async (path) => void files.delete(path),
-    listFileNames: async (directory) =>
-      listPaths(directory).map((path) => path.slice(directory.length + 1)),
     deleteDirectory: async (directory) =>
       listPaths(directory).forEach((path) => files.delete(path)),
   };
