@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { sizes } from '@/constants/theme';
 import { IconButton } from '../ui/IconButton';
 
 interface Props {
@@ -41,6 +42,7 @@ export function Pager({
 }
 
 const styles = StyleSheet.create({
-  pager: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -14 },
-  title: { flex: 1, paddingHorizontal: 6 },
+  // Aligned to the top, the buttons stay under the thumb when a longer title wraps.
+  pager: { flexDirection: 'row', alignItems: 'flex-start', marginHorizontal: -14 },
+  title: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: 6 },
 });

@@ -13,7 +13,6 @@ import { FadeInView } from '../ui/FadeInView';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { MirrorCard } from './MirrorCard';
-import { PendingRow } from './PendingRow';
 import { Shortcuts } from './Shortcuts';
 import { TodayPagesRow } from './TodayPagesRow';
 
@@ -32,7 +31,6 @@ export function HomeContent({ view }: { view: HomeView }): ReactNode {
         <MoodDots days={view.recentDays} />
       </View>
       <Shortcuts />
-      <PendingRow view={view} />
       {today.status === 'empty' && !view.hasSource && (
         <ListRow
           icon="tablet-portrait-outline"

@@ -5,10 +5,16 @@ import { spacing } from '@/constants/theme';
 import { translate } from '@/locales';
 import type { IsoDate } from '@/utils/dates';
 import { formatDate } from '@/utils/formatDate';
+import { Chip } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 
-export function HomeHeader({ today }: { today: IsoDate }): ReactNode {
+interface Props {
+  today: IsoDate;
+  pendingPageCount: number;
+}
+
+export function HomeHeader({ today, pendingPageCount }: Props): ReactNode {
   return (
     <View style={styles.header}>
       <View style={styles.bar}>
@@ -26,9 +32,17 @@ export function HomeHeader({ today }: { today: IsoDate }): ReactNode {
           onPress={() => router.push('/settings')}
         />
       </View>
-      <Text variant="display" role="heading">
-        {translate('home.title')}
-      </Text>
+      <View style={styles.titleRow}>
+        <Text variant="display" role="heading">
+          {translate('home.title')}
+        </Text>
+        {pendingPageCount > 0 && (
+          <Chip
+            label={translate('home.pendingPages', { count: pendingPageCount })}
+            onPress={() => router.push('/pending')}
+          />
+        )}
+      </View>
     </View>
   );
 }
@@ -36,5 +50,11 @@ export function HomeHeader({ today }: { today: IsoDate }): ReactNode {
 const styles = StyleSheet.create({
   header: { marginBottom: spacing.xs },
   bar: { flexDirection: 'row', alignItems: 'center', marginRight: -11 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+  },
   date: { flex: 1 },
 });

@@ -39,7 +39,7 @@ export function HomeScreen(): ReactNode {
           />
         }
       >
-        <HomeHeader today={today} />
+        <HomeHeader today={today} pendingPageCount={query.data?.pendingPageCount ?? 0} />
         <QueryResult
           query={query}
           placeholder={

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { translate } from '@/locales';
 import type { DayStatus } from '@/services/reflections/dayState';
 import type { DailyMirror } from '@/services/reflections/schemas';
@@ -20,19 +21,24 @@ interface Props {
 }
 
 export function MirrorCard({ mirror, status }: Props): ReactNode {
+  // A wrapped title row would make the card taller than the status card that it replaces.
+  const moodText = useIsNarrowWindow()
+    ? translate(`mirror.moods.${mirror.moodLabel}`)
+    : describeMoodAndEnergy(mirror);
   const statement = mirror.reflection[0] ?? mirror.question;
   const quote = statement?.citations[0]?.quote;
   return (
     <Card variant="accent" onPress={() => openDay(mirror.date)} style={styles.card}>
       <View style={styles.row}>
         <Text variant="label">{translate('home.mirrorLabel')}</Text>
-        <MoodTag moodScore={mirror.moodScore} label={describeMoodAndEnergy(mirror)} />
+        <MoodTag moodScore={mirror.moodScore} label={moodText} />
       </View>
       <FadeInView key={mirror.generatedAt} style={styles.excerpt}>
         {quote !== undefined && (
           <Paragraph
             variant="question"
             numberOfLines={3}
+            style={styles.quote}
             text={translate('common.quoted', { quote })}
           />
         )}
@@ -62,5 +68,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
+  quote: { fontSize: 23 },
   excerpt: { gap: spacing.sm },
 });

@@ -1,22 +1,20 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { translate } from '@/locales';
 import type { DayState } from '@/services/reflections/dayState';
 import { openPage } from '../page/openPage';
 import { PageThumbnail } from '../page/PageThumbnail';
 import { ListRow } from '../ui/ListRow';
 
-const NARROW_WINDOW_WIDTH = 360;
-
 /** Leads to the pending pages while any of today's is unread, and then to the first page. */
 export function TodayPagesRow({ today }: { today: DayState }): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
+  const thumbnailCount = useIsNarrowWindow() ? 1 : 3;
   const { pages } = today;
   const [firstPage] = pages;
   if (!firstPage) return null;
 
-  const thumbnailCount = width / fontScale < NARROW_WINDOW_WIDTH ? 1 : 3;
   const isEveryPageRead = pages.every(({ status }) => status === 'done');
   return (
     <ListRow

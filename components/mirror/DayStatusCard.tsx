@@ -5,6 +5,7 @@ import { translate } from '@/locales';
 import type { DayState } from '@/services/reflections/dayState';
 import { ProsePlaceholder } from '../statements/ProsePlaceholder';
 import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { EmptyDayCard } from './EmptyDayCard';
 import { describeFailure, isInProgress } from './mirrorText';
@@ -12,6 +13,20 @@ import { StatusAction } from './StatusAction';
 
 /** Every state of a day with pages has this height, so nothing moves when its mirror arrives. */
 export const MIRROR_CARD_HEIGHT = 244;
+
+const ICON_BY_STATUS = {
+  reading: 'glasses-outline',
+  generating: 'water-outline',
+  offline: 'cloud-offline-outline',
+  readOnly: 'pause-circle-outline',
+  awaitingDeadline: 'time-outline',
+  pagesDelayed: 'time-outline',
+  retrying: 'time-outline',
+  pagesFailed: 'alert-circle-outline',
+  failed: 'alert-circle-outline',
+  noHandwriting: 'scan-outline',
+  unreadable: 'lock-closed-outline',
+} as const;
 
 interface Props {
   day: DayState;
@@ -25,7 +40,10 @@ export function DayStatusCard({ day, label }: Props): ReactNode {
   if (status === 'empty') return <EmptyDayCard date={period.id} />;
   return (
     <Card variant="accent" style={styles.card}>
-      <Text variant="label">{label}</Text>
+      <View style={styles.titleRow}>
+        <Text variant="label">{label}</Text>
+        <Icon name={ICON_BY_STATUS[status]} size={20} />
+      </View>
       <View accessible aria-live="polite" style={styles.texts}>
         <Text variant="heading">{translate(`mirror.statuses.${status}.title`)}</Text>
         <Text color="textSecondary">
@@ -40,5 +58,11 @@ export function DayStatusCard({ day, label }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   card: { minHeight: MIRROR_CARD_HEIGHT, gap: 12 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   texts: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs },
 });

@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing } from '@/constants/theme';
 import type { AdjacentDates } from '@/services/reflections/writtenDates';
 import { Pager } from '../calendar/Pager';
 import { Text } from '../ui/Text';
@@ -25,8 +27,8 @@ export function PeriodPager({
       onPrevious={previousDate ? () => router.setParams({ date: previousDate }) : undefined}
       onNext={nextDate ? () => router.setParams({ date: nextDate }) : undefined}
     >
-      <Text variant="title" role="heading" isCentered>
-        {title}
+      <Text variant="title" role="heading" isCentered style={styles.title}>
+        {joinDayToMonth(title)}
       </Text>
       <Text variant="quote" color="textSecondary" isCentered aria-live="polite">
         {subtitle}
@@ -34,3 +36,12 @@ export function PeriodPager({
     </Pager>
   );
 }
+
+/** A no-break space makes "Wednesday 6 January" wrap before the number, not after it. */
+function joinDayToMonth(title: string): string {
+  return title.replace(/(\d) /g, '$1\u00A0');
+}
+
+const styles = StyleSheet.create({
+  title: { marginTop: spacing.xs },
+});

@@ -67,9 +67,9 @@ function MonthOverview({ view }: { view: MonthView }): ReactNode {
       </Section>
       <AwaitedDaysRow dates={view.awaitedDates} />
       <ThemeShifts view={view} />
+      <MonthProse view={view} />
       <ThemeCounts view={view} />
       <MoodDistribution moodCounts={view.moodCounts} />
-      <MonthProse view={view} />
     </>
   );
 }

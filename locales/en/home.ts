@@ -13,13 +13,10 @@ export const home = {
   pageStatuses: {
     reading: { one: 'Reading 1 page…', other: 'Reading %{count} pages…' },
     waiting: { one: '1 page waiting', other: '%{count} pages waiting' },
-    failed: { one: '1 page could not be read', other: '%{count} pages could not be read' },
+    failed: { one: '1 page not read', other: '%{count} pages not read' },
     done: 'See what we read',
   },
-  pending: {
-    pages: { one: '1 page pending', other: '%{count} pages pending' },
-    message: 'See what is left to read',
-  },
+  pendingPages: { one: '1 page pending', other: '%{count} pages pending' },
   recentDays: 'Last 7 days',
   week: 'Week',
   month: 'Month',

@@ -30,7 +30,7 @@ export const reports = {
     perspectiveChecks: 'Perspective checks',
   },
   dateRange: '%{firstDate} – %{lastDate}',
-  daysWritten: { zero: 'Nothing written', one: '1 day written', other: '%{count} days written' },
+  daysWritten: { zero: 'No days yet', one: '1 day written', other: '%{count} days written' },
   thresholdProgress: 'Days written',
   totals: {
     days: 'days written',
@@ -77,10 +77,12 @@ export const reports = {
     },
   },
   statuses: {
-    offline: 'This will be written when you are back online. The figures are up to date.',
+    offline: 'A new reflection follows when you are back online. The figures are up to date.',
     readOnly: 'A new reflection needs a subscription. The figures are up to date.',
-    retrying: '%{cause} The figures are up to date, and we will try again.',
-    failed: '%{cause} Your pages are safe, and the figures are up to date.',
+    retrying:
+      'This reflection is delayed. %{cause} The figures are up to date, and we will try again.',
+    failed:
+      'This reflection could not be made. %{cause} Your pages are safe, and the figures are up to date.',
     unreadable:
       'Something here cannot be opened on this phone, so the figures may be incomplete. Updating Longhand may help.',
   },
