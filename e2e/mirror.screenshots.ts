@@ -1,21 +1,80 @@
+import { editTranscript } from '@/services/pages/editTranscript';
+import { deletePage } from '@/services/pages/pageActions';
+import { writeDays } from '@/test/reflections';
 import { captureScreen } from './support/captureScreen';
 import { expect, test } from './support/fixtures';
+import { changeJournalRemotely } from './support/reflections';
 
-test('daily mirror', async ({ app, page }) => {
-  await app.launchSignedIn({
-    path: '/day/2027-01-06',
-    prepareJournal: (phone) =>
-      phone.addPage('Walked to the river before anyone was up. I keep saying I have no time.'),
+const TODAY_PATH = '/day/2027-01-06';
+
+test('daily mirror', async ({ app, devApi, page }) => {
+  let pageId;
+  const phone = await app.launchSignedIn({
+    path: TODAY_PATH,
+    async prepareJournal(phone) {
+      [, pageId] = await writeDays(phone, {
+        '2027-01-04': 'הלכתי לנהר לפני שכולם התעוררו, והאוויר הקר עשה יותר מהקפה.',
+        '2027-01-06':
+          'A quiet hour by myself before anyone was up. I keep saying I have no time, and then an hour like that turns up. Said yes to Marta again before I had finished reading the message.',
+      });
+      await phone.addPage('Soup for dinner, and an early night.');
+    },
   });
-  await expect(app.getText('A question for your next page')).toBeVisible();
-  await captureScreen(page, 'mirror');
+  await expect(app.getText('Page 2')).toBeVisible();
+  await captureScreen(page, 'mirror', 1450);
+
+  await app.pressButton('Understood');
+  await app.pressButton('Previous day');
+  await captureScreen(page, 'mirror-right-to-left');
+  await app.pressButton('Next day');
+
+  await devApi.setModelBehavior({ refusal: 'No.' });
+  await changeJournalRemotely(app, phone, () => editTranscript(phone.journal, pageId, 'Slept.'));
+  await expect(app.getText('Try again')).toBeVisible();
+  await captureScreen(page, 'mirror-failed');
+
+  await changeJournalRemotely(app, phone, () => deletePage(phone.journal, pageId));
+  await expect(app.getText(/quoted a page that is no longer here/)).toBeVisible();
+  await captureScreen(page, 'mirror-pruned');
+
+  await devApi.setModelBehavior({ delayMs: 30_000 });
+  await app.pressButton('Try again');
+  await expect(app.getText('Updating…')).toBeVisible();
+  await captureScreen(page, 'mirror-updating');
 
   await app.setIsOnline(false);
-  await page.reload();
-  await expect(app.getText('Offline')).toBeVisible();
+  await expect(app.getText('Not up to date')).toBeVisible();
   await captureScreen(page, 'mirror-offline');
-  await app.pressButton('Back');
-  await captureScreen(page, 'home');
-  await app.pressButton('Add page');
-  await captureScreen(page, 'notice');
+});
+
+test('days without a mirror', async ({ app, page }) => {
+  await app.launchSignedIn({ path: '/day/1998-09-23' });
+  await expect(app.getText('No pages on this day')).toBeVisible();
+  await captureScreen(page, 'mirror-empty');
+
+  await page.goto('/day/2027-02-30');
+  await expect(app.getText('This day does not exist')).toBeVisible();
+  await captureScreen(page, 'mirror-invalid-date');
+});
+
+test('care', async ({ app, page }) => {
+  await app.launchSignedIn({
+    prepareJournal: (phone) => phone.addPage('Some nights I want to die.'),
+  });
+  await expect(app.getText('1 page today')).toBeVisible();
+  await captureScreen(page, 'home-care');
+  await app.getText('Read your mirror').click();
+  await captureScreen(page, 'mirror-care');
+  await app.getText('This sounds like a lot to carry').click();
+  await captureScreen(page, 'help');
+});
+
+test.describe('in a country without a listed helpline', () => {
+  test.use({ locale: 'en-SG' });
+
+  test('help', async ({ app, page }) => {
+    await page.goto('/help');
+    await expect(app.getText('Helplines')).toBeVisible();
+    await captureScreen(page, 'help-other-country');
+  });
 });

@@ -1,5 +1,5 @@
 import { records } from '@/services/database/schema';
-import { matchRecord } from '@/services/records/records';
+import { matchRecord, type RecordKey } from '@/services/records/records';
 import type { TestPhone } from './TestPhone';
 
 /** Five days of December 2026, enough for a month overview. The 7th and 8th share a week. */
@@ -33,7 +33,7 @@ export async function addFailingPage(phone: TestPhone, behavior: object = { refu
   return pageId;
 }
 
-export function corruptRecord(phone: TestPhone, key) {
+export function corruptRecord(phone: TestPhone, key: RecordKey) {
   return phone.journal.runTransaction(({ database }) =>
     database.update(records).set({ ciphertext: 'AQID' }).where(matchRecord(key)),
   );

@@ -25,8 +25,6 @@ export function MirrorCard({ mirror, status }: Props): ReactNode {
   const moodText = useIsNarrowWindow()
     ? translate(`mirror.moods.${mirror.moodLabel}`)
     : describeMoodAndEnergy(mirror);
-  const statement = mirror.reflection[0] ?? mirror.question;
-  const quote = statement?.citations[0]?.quote;
   return (
     <Card variant="accent" onPress={() => openDay(mirror.date)} style={styles.card}>
       <View style={styles.row}>
@@ -34,19 +32,7 @@ export function MirrorCard({ mirror, status }: Props): ReactNode {
         <MoodTag moodScore={mirror.moodScore} label={moodText} />
       </View>
       <FadeInView key={mirror.generatedAt} style={styles.excerpt}>
-        {quote !== undefined && (
-          <Paragraph
-            variant="question"
-            numberOfLines={3}
-            style={styles.quote}
-            text={translate('common.quoted', { quote })}
-          />
-        )}
-        <Paragraph
-          color="textSecondary"
-          numberOfLines={statement ? 2 : undefined}
-          text={statement?.text ?? translate('mirror.pruned')}
-        />
+        <Excerpt mirror={mirror} />
       </FadeInView>
       <View style={styles.row}>
         <CitationLink label={translate('home.readMirror')} />
@@ -55,6 +41,28 @@ export function MirrorCard({ mirror, status }: Props): ReactNode {
         </Text>
       </View>
     </Card>
+  );
+}
+
+function Excerpt({ mirror }: { mirror: DailyMirror }): ReactNode {
+  const statement = mirror.reflection[0] ?? mirror.question;
+  if (!statement) return <Text color="textSecondary">{translate('mirror.pruned')}</Text>;
+
+  const [citation] = statement.citations;
+  // Words written in a crisis are not repeated in large type each time the app opens.
+  if (!citation || mirror.hasCrisisIndicators) {
+    return <Paragraph variant="bodyLarge" numberOfLines={5} text={statement.text} />;
+  }
+  return (
+    <>
+      <Paragraph
+        variant="question"
+        numberOfLines={3}
+        style={styles.quote}
+        text={translate('common.quoted', { quote: citation.quote })}
+      />
+      <Paragraph color="textSecondary" numberOfLines={2} text={statement.text} />
+    </>
   );
 }
 

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import type { AdjacentDates } from '@/services/reflections/writtenDates';
 import { Pager } from '../calendar/Pager';
 import { Text } from '../ui/Text';
@@ -21,13 +22,14 @@ export function PeriodPager({
   nextDate,
   ...labels
 }: Props): ReactNode {
+  const titleVariant = useIsNarrowWindow() ? 'heading' : 'title';
   return (
     <Pager
       {...labels}
       onPrevious={previousDate ? () => router.setParams({ date: previousDate }) : undefined}
       onNext={nextDate ? () => router.setParams({ date: nextDate }) : undefined}
     >
-      <Text variant="title" role="heading" isCentered style={styles.title}>
+      <Text variant={titleVariant} role="heading" isCentered style={styles.title}>
         {joinDayToMonth(title)}
       </Text>
       <Text variant="quote" color="textSecondary" isCentered aria-live="polite">

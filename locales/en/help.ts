@@ -4,7 +4,7 @@ export const help = {
     title: 'This sounds like a lot to carry',
     message: 'If you would like to talk to someone, there are people who will listen.',
   },
-  heading: 'You do not have to carry this alone',
+  heading: 'You do not have to\ncarry this alone',
   message:
     'If you are thinking of ending your life or hurting yourself, or it is all too much, talking to a person can help. You do not need the right words.',
   emergency: {
@@ -15,7 +15,7 @@ export const help = {
   call: 'Call %{number}',
   text: 'Text %{number}',
   helplineDetails: '%{number} · %{name}',
-  availability: 'Confidential, at any hour of the day or night.',
+  availability: 'Confidential, day and night.',
   helplines: 'Helplines',
   otherHelplines: 'In other countries',
   directory: {
