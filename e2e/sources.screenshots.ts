@@ -28,6 +28,7 @@ test('connecting a reMarkable', async ({ app, devApi, page }) => {
   await tablet.editPage('corrupt', '', 14);
   for (const name of [LONG_NAME, 'יומן בוקר']) await tablet.addPage(TEXT, undefined, name);
   await app.launchSignedIn({ path: '/sources' });
+  await app.pressButton('I understand');
   await captureState(app, 'list-empty', 'Not connected');
   await app.pressButton(/^reMarkable/);
   await captureState(app, 'tablet-disconnected', /Connect it once/);
@@ -72,7 +73,8 @@ test('connecting a reMarkable', async ({ app, devApi, page }) => {
 test('connecting a Supernote', async ({ app, devApi, page }) => {
   await TestTablet.create(devApi, 'supernote');
   await app.launchSignedIn({ path: '/sources/supernote/connect' });
-  await captureState(app, 'connect-supernote', 'Sign in to Supernote Cloud');
+  await app.pressButton('I understand');
+  await captureState(app, 'connect-supernote', 'Sign in to its cloud');
   await page.getByLabel('Supernote e-mail').fill('writer@example.com');
   await page.getByLabel('Supernote password').fill('wrong');
   await app.pressButton('Continue');
@@ -122,7 +124,7 @@ test('connected tablets', async ({ app, devApi, page }) => {
   await captureState(app, 'tablet', 'Synced 2 hours ago');
   await remarkable.setBehavior({ status: 400 });
   await app.pressButton('Sync now');
-  await captureState(app, 'tablet-error', 'Its cloud has changed');
+  await captureState(app, 'tablet-error', 'Could not sync');
   await remarkable.setBehavior({});
 
   await app.setIsOnline(false);
@@ -132,6 +134,9 @@ test('connected tablets', async ({ app, devApi, page }) => {
   await app.pressButton('Back');
   await app.pressButton('Back');
   await captureState(app, 'list-offline', 'Offline');
+  await app.pressButton('Back');
+  await app.pressButton('Add page');
+  await captureState(app, 'add-page-offline', 'Photo library');
   await app.setIsOnline(true);
 
   await devApi.setEntitlementStatus(sessionToken, 'expired');

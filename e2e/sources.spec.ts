@@ -27,24 +27,25 @@ for (const [kind, logIn] of Object.entries(LOGIN_STEPS)) {
     await app.launchSignedIn({ path: '/sources' });
 
     await test.step('connect, pick and sync', async () => {
+      await app.pressButton('I understand');
       await app.pressButton(new RegExp(`^Connect, ${kind}`, 'i'));
       await logIn(app, login);
       await page.getByRole('checkbox', { name: /Diary/ }).click();
       await app.pressButton('Sync 1 notebook');
-      await expect(app.getText('1 page came in')).toBeVisible();
+      await expect(app.getText('1 page came in.')).toBeVisible();
       await expectAccessible(page, 'tablet');
     });
 
     await test.step('a sync with no change downloads no page', async () => {
       await app.pressButton('Sync now');
-      await expect(app.getText('Nothing was new')).toBeVisible();
+      await expect(app.getText('Nothing was new.')).toBeVisible();
       expect(await tablet.getDownloadCounts()).toEqual({ Diary: 1 });
     });
 
     await test.step('edit the page and sync again', async () => {
       await tablet.editPage('append', 'Then it rained.');
       await app.pressButton('Sync now');
-      await expect(app.getText('1 page came in')).toBeVisible();
+      await expect(app.getText('1 page came in.')).toBeVisible();
     });
 
     await test.step('revoke and reconnect', async () => {
@@ -52,7 +53,7 @@ for (const [kind, logIn] of Object.entries(LOGIN_STEPS)) {
       await app.pressButton('Sync now');
       await app.pressButton('Reconnect');
       await logIn(app, login);
-      await expect(app.getText('Nothing was new')).toBeVisible();
+      await expect(app.getText('Nothing was new.')).toBeVisible();
     });
 
     await test.step('the mirror leads to the page with its new ink', async () => {

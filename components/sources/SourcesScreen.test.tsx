@@ -22,7 +22,7 @@ describe('the tablet screens', () => {
     fireEvent.press(await screen.findByText('Work'));
     await pressButton('Sync 1 notebook');
 
-    expect(await screen.findByText('1 page came in')).toBeOnTheScreen();
+    expect(await screen.findByText('1 page came in.')).toBeOnTheScreen();
   });
 
   it('resend the Supernote code', async () => {

@@ -20,12 +20,13 @@ export function SyncPanel({ source }: { source: SourceView }): ReactNode {
   const { summary, isProblem, lastSyncText } = useStatusText(source);
   const action = useTabletAction(source);
   const isSyncing = source.status === 'connected' && source.isSyncing;
+  const hasFailed = source.status === 'connected' && source.errorCode !== null;
   const progress = isSyncing ? source.progress : null;
 
   return (
     <>
       <TabletHero
-        title={summary}
+        title={hasFailed ? translate('sources.status.failed') : summary}
         message={explainStatus(source, isOnline, isEntitled)}
         isDimmed={source.status !== 'connected'}
       />

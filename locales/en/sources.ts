@@ -1,10 +1,9 @@
 export const sources = {
   title: 'Tablets',
   names: { remarkable: 'reMarkable', supernote: 'Supernote' },
-  headline: 'Close the tablet, and the page is here',
+  headline: 'Close the tablet,\nand the page is here',
   drawing: 'Walked home along the canal. By the second bridge',
-  introduction:
-    'Longhand reads only the notebooks you pick, each time you open it. It never changes your tablet.',
+  introduction: 'Longhand reads only the notebooks you choose, and never changes them.',
   footnote:
     'Longhand is not made by either company, so a sync can stop when they change their clouds. A PDF exported from any tablet always works as a scan.',
   actions: {
@@ -36,7 +35,7 @@ export const sources = {
       one: 'Then 1 more notebook',
       other: 'Then %{count} more notebooks',
     },
-    result: { zero: 'Nothing was new', one: '1 page came in', other: '%{count} pages came in' },
+    result: { zero: 'Nothing was new.', one: '1 page came in.', other: '%{count} pages came in.' },
     automatic: 'Longhand syncs each time you open it.',
     disconnected: 'Connect it once, and new pages arrive by themselves.',
     expired: 'Reconnect to carry on. Your pages and the notebooks you chose are kept.',
@@ -71,8 +70,8 @@ export const sources = {
       footnote: 'The pairing is encrypted with your key. Longhand only reads with it.',
     },
     supernote: {
-      headline: 'Sign in to Supernote Cloud',
-      message: 'Use the account that your tablet syncs to.',
+      headline: 'Sign in to its cloud',
+      message: 'Use the same Supernote account as on your tablet.',
       emailLabel: 'Supernote e-mail',
       emailMissing: 'Enter the e-mail address of your Supernote account.',
       passwordLabel: 'Supernote password',
