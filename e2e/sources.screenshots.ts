@@ -33,7 +33,7 @@ test('connecting a reMarkable', async ({ app, devApi, page }) => {
   await app.pressButton(/^reMarkable/);
   await captureState(app, 'tablet-disconnected', /Connect it once/);
   await app.pressButton('Connect');
-  await captureState(app, 'connect-remarkable', 'Pair with a one-time code');
+  await captureState(app, 'connect-remarkable', 'Pair with a code');
   await page.getByLabel('One-time code').fill('abcdefgh');
   await app.pressButton('Connect');
   await captureState(app, 'connect-remarkable-error', /That code is not right/);
@@ -50,7 +50,7 @@ test('connecting a reMarkable', async ({ app, devApi, page }) => {
   await captureState(app, 'picker-partial', /Still looking/);
   await tablet.setBehavior({});
   await expect(app.getText(/Still looking/)).toBeHidden();
-  for (const name of [/Morning pages/, /Diary/]) await page.getByRole('checkbox', { name }).click();
+  for (const name of [/Diary/, /Morning pages/]) await page.getByRole('checkbox', { name }).click();
   await captureState(app, 'picker', 'Sync 2 notebooks');
   await page.getByRole('searchbox').fill('recipes');
   await captureState(app, 'picker-no-match', 'No notebook matches');
@@ -63,7 +63,7 @@ test('connecting a reMarkable', async ({ app, devApi, page }) => {
   const hasCursor = (request) => Boolean(request.postDataJSON()?.cursor);
   const releasePulls = await holdRequests(page, '**/pull', hasCursor);
   await app.pressButton('Sync 2 notebooks');
-  await captureState(app, 'tablet-syncing', /Syncing \d/);
+  await captureState(app, 'tablet-syncing', 'Then 1 more notebook');
   releasePulls();
   await captureState(app, 'tablet-failures', 'Diary, page 14', 1000);
   await app.pressButton('Disconnect');
@@ -74,7 +74,7 @@ test('connecting a Supernote', async ({ app, devApi, page }) => {
   await TestTablet.create(devApi, 'supernote');
   await app.launchSignedIn({ path: '/sources/supernote/connect' });
   await app.pressButton('I understand');
-  await captureState(app, 'connect-supernote', 'Sign in to its cloud');
+  await captureState(app, 'connect-supernote', 'Sign in to Supernote');
   await page.getByLabel('Supernote e-mail').fill('writer@example.com');
   await page.getByLabel('Supernote password').fill('wrong');
   await app.pressButton('Continue');
@@ -93,11 +93,11 @@ test('connecting a Supernote', async ({ app, devApi, page }) => {
   await captureState(app, 'picker-empty', 'No notebooks yet');
 });
 
-test('connected tablets', async ({ app, devApi, page }) => {
+test('connected tablets', async ({ app, devApi }) => {
   const supernote = await TestTablet.create(devApi, 'supernote');
   const remarkable = await TestTablet.create(devApi, 'remarkable');
   await remarkable.addPage(TEXT);
-  const { sessionToken } = await app.launchSignedIn({
+  await app.launchSignedIn({
     path: '/sources',
     async prepareJournal(phone) {
       await remarkable.connectAndSync(phone);
@@ -137,9 +137,18 @@ test('connected tablets', async ({ app, devApi, page }) => {
   await app.pressButton('Back');
   await app.pressButton('Add page');
   await captureState(app, 'add-page-offline', 'Photo library');
-  await app.setIsOnline(true);
+});
 
-  await devApi.setEntitlementStatus(sessionToken, 'expired');
-  await page.goto('/sources/remarkable');
+test('a tablet in a read-only journal', async ({ app, devApi }) => {
+  const tablet = await TestTablet.create(devApi, 'remarkable');
+  await app.launchSignedIn({
+    async prepareJournal(phone) {
+      await tablet.connectAndSync(phone, ['Work']);
+      await devApi.setEntitlementStatus(phone.sessionToken, 'expired');
+    },
+  });
+  for (const name of ['Read your journal', 'Settings', /^Tablets/, /^reMarkable/]) {
+    await app.pressButton(name);
+  }
   await captureState(app, 'tablet-read-only', /Syncing is paused/);
 });

@@ -56,5 +56,5 @@ export function ConnectForm({
 }
 
 const styles = StyleSheet.create({
-  introduction: { gap: spacing.xs, paddingVertical: spacing.sm },
+  introduction: { gap: spacing.xs, paddingTop: spacing.sm },
 });

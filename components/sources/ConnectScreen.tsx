@@ -1,4 +1,4 @@
-import { Redirect, router } from 'expo-router';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useAccess } from '@/hooks/useJournal';
 import { translate } from '@/locales';
@@ -7,11 +7,22 @@ import { Header, navigateBack } from '../ui/Header';
 import { RemarkableForm } from './RemarkableForm';
 import { SupernoteCodeForm, type PendingLogin } from './SupernoteCodeForm';
 import { SupernoteLoginForm } from './SupernoteLoginForm';
+import { TabletOverview } from './TabletOverview';
 import { TabletRoute } from './TabletRoute';
 
 export function ConnectScreen(): ReactNode {
-  if (!useAccess().isEntitled) return <Redirect href="/paywall" />;
-  return <TabletRoute>{(source) => <ConnectFlow source={source} />}</TabletRoute>;
+  const { isEntitled } = useAccess();
+  return (
+    <TabletRoute>
+      {(source) =>
+        isEntitled && source.status !== 'unreadable' ? (
+          <ConnectFlow source={source} />
+        ) : (
+          <TabletOverview source={source} />
+        )
+      }
+    </TabletRoute>
+  );
 }
 
 function ConnectFlow({ source }: { source: SourceView }): ReactNode {

@@ -1,4 +1,4 @@
-import { Redirect, router } from 'expo-router';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useAccess } from '@/hooks/useJournal';
 import { useJournalMutation } from '@/hooks/useJournalQuery';
@@ -12,15 +12,15 @@ import { ErrorNotice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { ImportFromRow } from './ImportFromRow';
 import { NotebookList } from './NotebookList';
+import { TabletOverview } from './TabletOverview';
 import { TabletRoute } from './TabletRoute';
-import { TabletOverview } from './TabletScreen';
 
 export function NotebooksScreen(): ReactNode {
-  if (!useAccess().isEntitled) return <Redirect href="/paywall" />;
+  const { isEntitled } = useAccess();
   return (
     <TabletRoute>
       {(source) =>
-        hasCredentials(source) ? (
+        isEntitled && hasCredentials(source) ? (
           <NotebookPicker source={source} />
         ) : (
           <TabletOverview source={source} />
@@ -36,6 +36,7 @@ function NotebookPicker({ source }: { source: ConnectedSource }): ReactNode {
   const { notebooks, importFrom } = { ...source, ...changes };
   const save = useJournalMutation((journal) => changeSelection(journal, kind, changes));
   const count = notebooks.length;
+  const isRemovingAll = count === 0 && source.notebooks.length > 0;
 
   return (
     <Screen
@@ -45,8 +46,8 @@ function NotebookPicker({ source }: { source: ConnectedSource }): ReactNode {
         <>
           <ErrorNotice error={save.error} />
           <Button
-            label={translate(count > 0 ? 'sources.notebooks.submit' : 'common.save', { count })}
-            isDisabled={count === 0 && source.notebooks.length === 0}
+            label={translate(isRemovingAll ? 'common.save' : 'sources.notebooks.submit', { count })}
+            isDisabled={count === 0 && !isRemovingAll}
             isLoading={save.isPending}
             onPress={() =>
               save.mutate(undefined, { onSuccess: () => router.dismissTo(`/sources/${kind}`) })

@@ -1,7 +1,7 @@
 import { openURL } from 'expo-linking';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '@/constants/theme';
+import { colors, radii } from '@/constants/theme';
 import { translate } from '@/locales';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -12,7 +12,7 @@ import { ConnectForm, type ConnectStepProps } from './ConnectForm';
 import { useCodeSubmission } from './useCodeSubmission';
 
 const PAIRING_URL = 'https://my.remarkable.com/device/browser/connect';
-const STEP_NAMES = ['signIn', 'copy', 'enter'] as const;
+const STEP_NAMES = ['getCode', 'enterCode'] as const;
 
 export function RemarkableForm({ header, onConnected }: ConnectStepProps): ReactNode {
   const submission = useCodeSubmission('remarkable', { step: 'pair' }, onConnected);
@@ -58,7 +58,7 @@ export function RemarkableForm({ header, onConnected }: ConnectStepProps): React
 }
 
 const styles = StyleSheet.create({
-  steps: { gap: spacing.md, marginBottom: spacing.sm },
+  steps: { gap: 12 },
   step: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
   stepNumber: {
     minWidth: 26,

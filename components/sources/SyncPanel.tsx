@@ -20,13 +20,12 @@ export function SyncPanel({ source }: { source: SourceView }): ReactNode {
   const { summary, isProblem, lastSyncText } = useStatusText(source);
   const action = useTabletAction(source);
   const isSyncing = source.status === 'connected' && source.isSyncing;
-  const hasFailed = source.status === 'connected' && source.errorCode !== null;
   const progress = isSyncing ? source.progress : null;
 
   return (
     <>
       <TabletHero
-        title={hasFailed ? translate('sources.status.failed') : summary}
+        title={getGeneralTitle(source) ?? summary}
         message={explainStatus(source, isOnline, isEntitled)}
         isDimmed={source.status !== 'connected'}
       />
@@ -57,6 +56,13 @@ export function SyncPanel({ source }: { source: SourceView }): ReactNode {
       <ErrorNotice error={action.error} />
     </>
   );
+}
+
+/** Replaces a summary that the progress bar or the explanation would repeat. */
+function getGeneralTitle(source: SourceView): string | null {
+  if (source.status !== 'connected') return null;
+  if (source.isSyncing) return translate('sources.status.syncing');
+  return source.errorCode && translate('sources.status.failed');
 }
 
 function explainStatus(source: SourceView, isOnline: boolean, isEntitled: boolean): string {

@@ -1,4 +1,4 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useSource } from '@/hooks/useSources';
 import { translate } from '@/locales';
@@ -8,6 +8,7 @@ import { Header } from '../ui/Header';
 import { LoadFailure } from '../ui/QueryResult';
 import { Screen } from '../ui/Screen';
 import { ListSkeleton } from '../ui/ScreenList';
+import { SourcesScreen } from './SourcesScreen';
 import { SyncConsent } from './SyncConsent';
 
 interface Props {
@@ -18,7 +19,7 @@ interface Props {
 export function TabletRoute({ children }: Props): ReactNode {
   const params = useLocalSearchParams();
   const kind = TABLET_KINDS.find((tabletKind) => tabletKind === params.kind);
-  if (!kind) return <Redirect href="/sources" />;
+  if (!kind) return <SourcesScreen />;
   return (
     <>
       <SourceLoader key={kind} kind={kind}>

@@ -109,7 +109,8 @@ function recordBatch(
     }
 
     const completedCount = (progress?.completedCount ?? 0) + pages.length;
-    const totalCount = completedCount + remainingPageCount;
+    // A notebook counts as one page until it has been opened.
+    const totalCount = completedCount + remainingPageCount + remainingNotebookCount;
     await updateSyncState(transaction, kind, {
       failures,
       progress: { completedCount, totalCount, importedPageCount, remainingNotebookCount },
