@@ -147,7 +147,7 @@ test('a tablet in a read-only journal', async ({ app, devApi }) => {
       await devApi.setEntitlementStatus(phone.sessionToken, 'expired');
     },
   });
-  for (const name of ['Read your journal', 'Settings', /^Tablets/, /^reMarkable/]) {
+  for (const name of ['Read your journal', 'Settings', /^Sources/, /^reMarkable/]) {
     await app.pressButton(name);
   }
   await captureState(app, 'tablet-read-only', /Syncing is paused/);

@@ -1,11 +1,12 @@
-import { FakeTablets } from '@/dev/sources/fakeTablets';
+import type { DevApi } from '@/dev/devApi';
+import { FakeTablets, type CloudBehavior, type PageWrite } from '@/dev/sources/fakeTablets';
+import { isReadable } from '@/services/crypto/envelope';
 import { pages } from '@/services/database/schema';
 import { PAGE_ORDER } from '@/services/pages/pageRows';
 import { decryptTranscript } from '@/services/pages/transcript';
 import { changeSelection, connectSource, listNotebooks } from '@/services/sources/sourceActions';
 import type { TabletKind } from '@/services/sources/sourceRecord';
 import { readSourceView } from '@/services/sources/sourceViews';
-import type { DevApi } from '@/dev/devApi';
 import type { TestPhone } from './TestPhone';
 
 /** Noon of the date on which a `TestClock` starts. */
@@ -33,12 +34,12 @@ export class TestTablet {
     return this.clouds.writePage(this.kind, { notebookName, text, writtenAt });
   }
 
-  editPage(mode, text = '', pageNumber = 1) {
+  editPage(mode: PageWrite['mode'], text = '', pageNumber = 1) {
     const pageWrite = { notebookName: 'Diary', pageNumber, mode, text, writtenAt: START_TIME };
     return this.clouds.writePage(this.kind, pageWrite);
   }
 
-  setBehavior(behavior) {
+  setBehavior(behavior: CloudBehavior) {
     return this.clouds.setBehavior(this.kind, behavior);
   }
 
@@ -52,15 +53,16 @@ export class TestTablet {
 
   async connect({ journal }: TestPhone) {
     const { remarkable, supernote } = await this.clouds.getLogins();
-    if (this.kind === 'remarkable') {
-      await connectSource(journal, this.kind, { step: 'pair', ...remarkable });
-    } else {
-      const { challenge } = await connectSource(journal, this.kind, {
-        step: 'login',
-        ...supernote,
-      });
-      await connectSource(journal, this.kind, { step: 'verify', challenge, code: supernote.code });
-    }
+    const result = await connectSource(
+      journal,
+      this.kind,
+      this.kind === 'remarkable'
+        ? { step: 'pair', ...remarkable }
+        : { step: 'login', ...supernote },
+    );
+    if (result.status === 'connected') return;
+    const { challenge } = result;
+    await connectSource(journal, this.kind, { step: 'verify', challenge, code: supernote.code });
   }
 
   /** Queues a sync, and does not wait for it. */
@@ -68,7 +70,7 @@ export class TestTablet {
     const { notebooks } = await listNotebooks(journal, this.kind);
     await changeSelection(journal, this.kind, {
       notebooks: names.map((name) => ({
-        id: notebooks.find((item) => item.name === name).id,
+        id: notebooks.find((item) => item.name === name)!.id,
         name,
       })),
     });
@@ -91,7 +93,10 @@ export async function listPages({ journal }: TestPhone) {
     .select()
     .from(pages)
     .orderBy(...PAGE_ORDER);
-  return rows.map((row) => ({ ...row, text: decryptTranscript(journal.keys, row)?.text }));
+  return rows.map((row) => {
+    const transcript = decryptTranscript(journal.keys, row);
+    return { ...row, text: isReadable(transcript) ? transcript.text : null };
+  });
 }
 
 export async function listTexts(phone: TestPhone) {

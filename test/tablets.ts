@@ -1,7 +1,11 @@
 import { acceptProcessingNotice } from '@/services/settings/processingNotice';
+import type { TabletKind } from '@/services/sources/sourceRecord';
+import { dropRequest, interceptRequests, UPLOAD_PATTERN } from './interceptors';
 import { createPhone, createSecondPhone } from './phones';
 import type { TestPhone } from './TestPhone';
 import { TestTablet } from './TestTablet';
+
+export const PULL_PATTERN = /\/pull$/;
 
 export const FIRST_TEXT = 'Walked to the river before anyone was up.';
 export const ADDED_TEXT = 'Then it rained.';
@@ -9,14 +13,14 @@ export const EXTENDED_TEXT = `${FIRST_TEXT}\n\n${ADDED_TEXT}`;
 export const OTHER_TEXT = 'Cooked soup for my sister, and we talked until midnight.';
 
 /** Returns a phone that has not connected, and a tablet with `FIRST_TEXT` on 2027-01-04. */
-export async function createTablet(kind) {
+export async function createTablet(kind: TabletKind) {
   const phone = await createPhone();
   const tablet = await TestTablet.create(phone.devApi, kind);
   await tablet.addPage(FIRST_TEXT);
   return { phone, tablet };
 }
 
-export async function createSyncedTablet(kind) {
+export async function createSyncedTablet(kind: TabletKind) {
   const { phone, tablet } = await createTablet(kind);
   await tablet.connectAndSync(phone);
   return { phone, tablet };
@@ -30,11 +34,8 @@ export async function createRestoredPhone(firstPhone: TestPhone) {
   return phone;
 }
 
-/** Answers the phone's page uploads with 503 until the returned function is called. */
+/** Drops the phone's page uploads until the returned function is called. */
 export function failUploads(phone: TestPhone) {
-  phone.network.interceptor = async (request, forwardRequest) =>
-    request.method === 'PUT' && request.url.includes('/pages/')
-      ? Response.json({ code: 'server_busy' }, { status: 503 })
-      : forwardRequest();
+  interceptRequests(phone, UPLOAD_PATTERN, dropRequest);
   return () => (phone.network.interceptor = null);
 }

@@ -5,7 +5,7 @@ import { TabletList } from './TabletList';
 
 export function TabletSection(): ReactNode {
   return (
-    <Section title={translate('sources.title')}>
+    <Section title={translate('sources.tablets')}>
       <TabletList />
     </Section>
   );

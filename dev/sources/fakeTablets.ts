@@ -1,14 +1,12 @@
-import type { ApiSchemas } from '@/services/api/types';
+import type { TabletKind } from '@/services/sources/sourceRecord';
 import type { DevApi } from '../devApi';
-
-type TabletKind = ApiSchemas['TabletKind'];
 
 interface TestLogins {
   remarkable: { code: string };
   supernote: { email: string; password: string; code: string };
 }
 
-interface PageWrite {
+export interface PageWrite {
   text?: string;
   notebookName?: string;
   /** The page to edit, from 1. Without it, a page is added. */
@@ -17,12 +15,11 @@ interface PageWrite {
   writtenAt?: Date;
 }
 
-interface CloudBehavior {
+export interface CloudBehavior {
   status?: number;
   retryAfterSeconds?: number;
   successCount?: number;
   notebookName?: string;
-  loginFlow?: 'code' | 'direct' | 'cookie';
 }
 
 /** Controls the development server's fake tablet clouds. */

@@ -1,5 +1,6 @@
 export const sources = {
-  title: 'Tablets',
+  title: 'Sources',
+  tablets: 'Tablets',
   names: { remarkable: 'reMarkable', supernote: 'Supernote' },
   headline: 'Close the tablet,\nand the page is here',
   drawing: 'Walked home along the canal. By the second bridge',

@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { MAX_PAGES_PER_ENTRY_DATE } from '@/constants/limits';
+import { interceptRequests } from '@/test/interceptors';
+import { insertPages } from '@/test/pages';
 import { TODAY } from '@/test/phones';
 import {
   ADDED_TEXT,
@@ -12,7 +14,6 @@ import {
   OTHER_TEXT,
 } from '@/test/tablets';
 import { listPages, listTexts } from '@/test/TestTablet';
-import { pages } from '../database/schema';
 import { changeEntryDate, deletePage } from '../pages/pageActions';
 import { listPendingPages } from '../pages/pageViews';
 import { updateSettings } from '../settings/settings';
@@ -170,10 +171,9 @@ describe('a tablet page', () => {
     const { phone, tablet } = await createSyncedTablet('supernote');
     await tablet.editPage('append', ADDED_TEXT);
     phone.dependencies.fileStore.files.clear();
-    phone.network.interceptor = async (request, forwardRequest) =>
-      request.url.endsWith('/image')
-        ? Response.json({ code: 'not_found' }, { status: 404 })
-        : forwardRequest();
+    interceptRequests(phone, /\/image$/, async () =>
+      Response.json({ code: 'not_found' }, { status: 404 }),
+    );
 
     await phone.synchronize();
 
@@ -184,15 +184,7 @@ describe('a tablet page', () => {
 describe('a tablet page over the daily limit', () => {
   async function createWaitingPage() {
     const { phone, tablet } = await createTablet('supernote');
-    const rows = Array.from({ length: MAX_PAGES_PER_ENTRY_DATE }, (_, index) => ({
-      id: `photo-${index}`,
-      contentHash: `hash-${index}`,
-      entryDate: '2027-01-04',
-      sourceKind: 'photo',
-      createdAt: '2027-01-04T12:00:00.000Z',
-      status: 'done',
-    }));
-    await phone.journal.runTransaction(({ database }) => database.insert(pages).values(rows));
+    await insertPages(phone, Array(MAX_PAGES_PER_ENTRY_DATE).fill({ entryDate: '2027-01-04' }));
     await tablet.connectAndSync(phone);
     return { phone, tablet };
   }

@@ -1,10 +1,12 @@
 import { describe, expect, it } from 'vitest';
+import { interceptRequests } from '@/test/interceptors';
 import {
   createRestoredPhone,
   createSyncedTablet,
   createTablet,
   FIRST_TEXT,
   OTHER_TEXT,
+  PULL_PATTERN,
 } from '@/test/tablets';
 import { listTexts } from '@/test/TestTablet';
 import { readSyncState } from './localState';
@@ -112,13 +114,11 @@ describe('a conflict on the source record', () => {
     const { phone, tablet } = await createSyncedTablet('supernote');
     const secondPhone = await createRestoredPhone(phone);
     await tablet.revokeCredentials();
-    secondPhone.network.interceptor = async (request, forwardRequest) => {
-      if (request.url.endsWith('/pull')) {
-        await tablet.connect(phone);
-        await phone.waitForJobs();
-      }
+    interceptRequests(secondPhone, PULL_PATTERN, async (_request, forwardRequest) => {
+      await tablet.connect(phone);
+      await phone.waitForJobs();
       return forwardRequest();
-    };
+    });
 
     await secondPhone.synchronize();
     await phone.synchronize();

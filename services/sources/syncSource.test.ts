@@ -1,6 +1,13 @@
 import { describe, expect, it, vi } from 'vitest';
+import { countRequests, interceptRequests } from '@/test/interceptors';
 import { createSecondPhone } from '@/test/phones';
-import { createSyncedTablet, createTablet, FIRST_TEXT, OTHER_TEXT } from '@/test/tablets';
+import {
+  createSyncedTablet,
+  createTablet,
+  FIRST_TEXT,
+  OTHER_TEXT,
+  PULL_PATTERN,
+} from '@/test/tablets';
 import { listPages, listTexts } from '@/test/TestTablet';
 import { AppError } from '../errors';
 import { getDayPeriod } from '../reflections/periods';
@@ -10,8 +17,7 @@ import { TABLET_KINDS } from './sourceRecord';
 
 const REMARKABLE_BATCH_SIZE = 10;
 
-const countPulls = (phone) =>
-  phone.network.requestLog.filter((line) => line.endsWith('/pull')).length;
+const countPulls = (phone) => countRequests(phone, PULL_PATTERN);
 
 describe.each(TABLET_KINDS)('a %s sync', (kind) => {
   it('leads to a mirror of the imported page', async () => {
@@ -118,10 +124,10 @@ describe('a tablet sync', () => {
     const { phone, tablet } = await createTablet('remarkable');
     for (let index = 0; index < REMARKABLE_BATCH_SIZE; index += 1) await tablet.addPage(FIRST_TEXT);
     let progress;
-    phone.network.interceptor = async (request, forwardRequest) => {
-      if (request.url.endsWith('/pull')) ({ progress } = await tablet.readView(phone));
+    interceptRequests(phone, PULL_PATTERN, async (_request, forwardRequest) => {
+      ({ progress } = await tablet.readView(phone));
       return forwardRequest();
-    };
+    });
 
     await tablet.connectAndSync(phone);
 
@@ -134,10 +140,10 @@ describe('a tablet sync', () => {
 
   it('discards a batch that arrives after the tablet was disconnected', async () => {
     const { phone, tablet } = await createTablet('supernote');
-    phone.network.interceptor = async (request, forwardRequest) => {
-      if (request.url.endsWith('/pull')) await disconnectSource(phone.journal, 'supernote');
+    interceptRequests(phone, PULL_PATTERN, async (_request, forwardRequest) => {
+      await disconnectSource(phone.journal, 'supernote');
       return forwardRequest();
-    };
+    });
 
     await tablet.connectAndSync(phone);
 
