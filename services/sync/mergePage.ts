@@ -18,7 +18,7 @@ export async function mergeServerPage(
   transaction: Transaction,
   serverPage: ApiPage,
 ): Promise<void> {
-  const { id, changeNumber, createdAt, contentHash, entryDate, status, errorCode } = serverPage;
+  const { id, changeNumber, createdAt, contentHash, entryDate } = serverPage;
   const storedPage = await findPageRow(transaction, id);
   if (!storedPage) {
     if (await isPageDeleted(transaction, id)) await enqueueJob(transaction, 'deletePage', id);
@@ -29,11 +29,7 @@ export async function mergeServerPage(
   const lostChanges = findLostChanges(transaction.keys, storedPage, serverPage);
   const page = { ...storedPage, ...lostChanges };
   const transcriptFields = mergeTranscriptFields(transaction.keys, page, serverPage);
-  // New text for the same image settles a page that this phone has queued or failed to read.
-  const isDoneElsewhere =
-    status === 'done' &&
-    contentHash === page.contentHash &&
-    { ...page, ...transcriptFields }.transcript !== page.transcript;
+  const hasNewText = { ...page, ...transcriptFields }.transcript !== page.transcript;
   const mergedPage = await updatePageRow(transaction, storedPage, {
     ...lostChanges,
     changeNumber,
@@ -43,12 +39,11 @@ export async function mergeServerPage(
     ...(page.version === null && { blockReason: null }),
     ...(!page.isImageUnsent && { contentHash }),
     ...(!page.isEntryDateUnsent && { entryDate }),
-    ...((!page.isStatusUnsent || isDoneElsewhere) && { status, errorCode }),
+    ...mergeStatusFields(page, serverPage, hasNewText),
     ...transcriptFields,
   });
 
-  const hasNewContent =
-    mergedPage.transcript !== page.transcript || mergedPage.contentHash !== page.contentHash;
+  const hasNewContent = hasNewText || mergedPage.contentHash !== page.contentHash;
   if (hasNewContent) await cancelJobs(transaction, ['recognizePage'], id);
   if (mergedPage.isImageUnsent && mergedPage.blockReason === null) {
     await enqueuePageJob(transaction, 'uploadPage', mergedPage);
@@ -73,6 +68,19 @@ function findLostChanges(keys: JournalKeys, page: PageRow, serverPage: ApiPage):
     ...(isLost('entryDate') && { isEntryDateUnsent: true }),
     ...(isStatusLost && { isStatusUnsent: true }),
   };
+}
+
+function mergeStatusFields(
+  page: PageRow,
+  { status, errorCode }: ApiPage,
+  hasNewText: boolean,
+): Partial<PageRow> {
+  if (!hasNewText || page.status === 'done')
+    return page.isStatusUnsent ? {} : { status, errorCode };
+  // Text from another phone ends this phone's wait or failure, also one that it has already sent.
+  return status === 'done'
+    ? { status, errorCode }
+    : { status: 'done', errorCode: null, isStatusUnsent: true };
 }
 
 function mergeTranscriptFields(

@@ -81,6 +81,22 @@ describe('two phones', () => {
     });
   });
 
+  it("keep a page done when one phone's failure arrives after the other's text", async () => {
+    const { phone, secondPhone, pageId } = await createOfflinePhones();
+    await editTranscript(phone.journal, pageId, 'Rain all day.');
+    await reprocessPage(secondPhone.journal, pageId);
+    interceptRequests(secondPhone, /process/, async () =>
+      Response.json({ code: 'model_refused' }, { status: 422 }),
+    );
+
+    await reconnectInOrder(phone, secondPhone);
+
+    expect(await readPage(phone.journal, pageId)).toMatchObject({
+      status: 'done',
+      errorCode: null,
+    });
+  });
+
   it('combine an edit with a date change', async () => {
     const { phone, secondPhone, pageId } = await createOfflinePhones();
     await editTranscript(phone.journal, pageId, 'Rain all day.');

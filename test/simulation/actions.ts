@@ -92,10 +92,10 @@ async function changeDate(context: ActionContext) {
   });
 }
 
+/** The user never confirms replacing an edit. */
 async function reprocessRandomPage(context: ActionContext) {
-  await runOnRandomPage(context, async ({ page, transcript, history }) => {
+  await runOnRandomPage(context, async ({ page }) => {
     await reprocessPage(context.phone.journal, page.id);
-    history.replacedTexts.push(transcript.text, ...transcript.conflictingTexts);
   });
 }
 
