@@ -1,5 +1,5 @@
 import type { JobDefinition } from '../jobs/jobDefinition';
-import { cancelJobs } from '../jobs/jobQueue';
+import { cancelJobs, completeJob } from '../jobs/jobQueue';
 import { parseRecordKey } from '../records/records';
 import { needsGeneration, readPeriodInput } from './periodInput';
 import {
@@ -23,8 +23,10 @@ export const checkPeriodJob: JobDefinition = {
   // During a pull, a mirror can quote pages that have not arrived yet.
   waitsForAll: ['pull'],
 
+  // The runner's own transaction follows and notifies the screens. It has nothing left to write.
   run: (journal, job) =>
-    journal.runTransaction(async (transaction) => {
+    journal.runSilentTransaction(async (transaction) => {
+      await completeJob(transaction, job);
       const period: Period = parseRecordKey(job.targetId);
       const { jobType } = PERIOD_RULES[period.kind];
       const input = await readPeriodInput(transaction, period);
