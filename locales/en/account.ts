@@ -95,6 +95,7 @@ export const account = {
     },
     confirm: 'Delete everything',
     keep: 'Keep my account',
+    later: 'Not now',
     unconfirmedTitle: 'We could not confirm the deletion',
     unconfirmedMessage: 'Your journal is still on this phone. Check your connection and try again.',
   },
