@@ -14,7 +14,7 @@ if (!apiUrl?.startsWith('https://')) {
 const dependencies: Dependencies = {
   ...createDeviceDependencies(apiUrl.replace(/\/+$/, '')),
   createBilling: createServerBilling,
-  crashReporter: createCrashReporter(),
+  crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
 };
 
 registerRootComponent(() => <AppRoot dependencies={dependencies} />);
