@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppRoot } from '@/AppRoot';
 import { colors } from '@/constants/theme';
 import { createDevDependencies } from './devDependencies';
@@ -13,16 +14,16 @@ const dependencies = createDevDependencies();
 export function DevApp(): ReactNode {
   return (
     <View style={styles.window}>
-      <View style={styles.phone}>
+      <SafeAreaProvider style={styles.phone}>
         <AppRoot dependencies={dependencies}>
           {getDevSettings().isMenuVisible && <DevMenu />}
         </AppRoot>
-      </View>
+      </SafeAreaProvider>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   window: { flex: 1, alignItems: 'center', backgroundColor: colors.surfaceRaised },
-  phone: { flex: 1, width: '100%', maxWidth: MAX_PHONE_WIDTH },
+  phone: { flex: 1, width: '100%', maxWidth: MAX_PHONE_WIDTH, overflow: 'hidden' },
 });

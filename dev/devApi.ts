@@ -62,6 +62,10 @@ export class DevApi {
     await this.sendRequest('PUT', '/entitlement', { status }, sessionToken);
   }
 
+  getInboxUrl(): string {
+    return `${this.serverUrl}/dev/inbox`;
+  }
+
   /** Returns the newest mail first. */
   async listMails(recipient?: string): Promise<ReceivedMail[]> {
     const query = recipient ? `?to=${encodeURIComponent(recipient)}` : '';

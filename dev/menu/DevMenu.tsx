@@ -1,28 +1,22 @@
-import { router } from 'expo-router';
+import { PortalProvider } from '@gorhom/portal';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { IconButton } from '@/components/ui/IconButton';
-import { useDependencies } from '@/hooks/useSession';
-import { DevApi } from '../devApi';
+import { DevMenuSheet } from './DevMenuSheet';
 
+const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: { networkMode: 'always', retry: false },
+    mutations: { networkMode: 'always' },
+  },
+});
+
+/** Has providers of its own, because those of the screens are replaced with each account. */
 export function DevMenu(): ReactNode {
-  const { apiUrl } = useDependencies();
-
-  async function openLatestLink(): Promise<void> {
-    const [mail] = await new DevApi(apiUrl).listMails();
-    if (mail) router.push({ pathname: '/auth/open', params: { token: mail.token } });
-  }
-
   return (
-    <IconButton
-      icon="mail-open-outline"
-      label="Open the latest sign-in link"
-      onPress={() => void openLatestLink()}
-      style={styles.button}
-    />
+    <QueryClientProvider client={queryClient}>
+      <PortalProvider>
+        <DevMenuSheet />
+      </PortalProvider>
+    </QueryClientProvider>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { position: 'absolute', top: '45%', right: -10 },
-});
