@@ -1,11 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { useAccountDeletion } from '@/hooks/useAccountDeletion';
 import { useIsOnline } from '@/hooks/useJournal';
 import { useJournalQuery } from '@/hooks/useJournalQuery';
-import { useSession, useSessionState } from '@/hooks/useSession';
+import { useSessionState } from '@/hooks/useSession';
 import { translate } from '@/locales';
-import { deleteAccount } from '@/services/account/deleteAccount';
 import { countPages } from '@/services/pages/pageRows';
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
@@ -18,15 +17,11 @@ import { Introduction } from './Introduction';
 import { StoreSubscriptionNotice } from './StoreSubscriptionNotice';
 
 export function DeleteAccountScreen(): ReactNode {
-  const session = useSession();
   const state = useSessionState();
   const isOnline = useIsOnline();
   const pageCount = useJournalQuery(['totalPageCount'], countPages).data ?? 0;
   const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useMutation({
-    mutationFn: (isRetry: boolean) => deleteAccount(session, { isRetry }),
-  });
-  const isUnconfirmed = deletion.data === 'unconfirmed';
+  const { isPending, isUnconfirmed, error, startDeletion } = useAccountDeletion(isConfirming);
   const email = 'account' in state ? state.account.user.email : '';
 
   return (
@@ -66,11 +61,11 @@ export function DeleteAccountScreen(): ReactNode {
         confirmLabel={translate(isUnconfirmed ? 'common.tryAgain' : 'account.deletion.confirm')}
         cancelLabel={translate(isUnconfirmed ? 'account.deletion.later' : 'account.deletion.keep')}
         isDestructive
-        isPending={deletion.isPending}
-        error={deletion.error}
-        onConfirm={() => deletion.mutate(isUnconfirmed)}
+        isPending={isPending}
+        error={error}
+        onConfirm={startDeletion}
         // A request that was sent cannot be taken back, so the sheet stays until it ends.
-        onClose={() => setIsConfirming(deletion.isPending)}
+        onClose={() => setIsConfirming(isPending)}
       >
         {isUnconfirmed && (
           <Notice

@@ -3,7 +3,7 @@ export const account = {
     title: 'Export everything',
     headline: 'Your journal, yours to keep',
     introduction: 'One ZIP file that opens on any computer, with or without Longhand.',
-    pages: { title: 'Every page', detail: 'Its picture and its text, in a folder for each day' },
+    pages: { title: 'Every page', detail: 'Its picture and its text, day by day' },
     reflections: { title: 'Every mirror and report', detail: 'With their quotes and figures' },
     data: { title: 'A data file', detail: 'The whole journal as JSON, for other apps' },
     unencrypted: 'The export is not encrypted. Anyone who has it can read it.',

@@ -2,12 +2,14 @@ import { listJobs } from '../jobs/jobQueue';
 import type { Journal } from '../journal/types';
 import { writeArchives } from './archives';
 import { listPagesByDate } from './exportedPages';
-import { stageImages } from './stageOriginals';
+import { stageImages, stageQueuedPdfs } from './stageOriginals';
 import { stageTexts } from './stageTexts';
 import { StagingArea } from './stagingArea';
 import type { ExportContext, ExportProgress, ExportResult } from './types';
 
 const MAX_ARCHIVE_BYTES = 1_900_000_000;
+const PULL_START_TIMEOUT_MS = 5000;
+const PULL_POLL_INTERVAL_MS = 100;
 
 interface ExportOptions {
   signal: AbortSignal;
@@ -48,10 +50,11 @@ export async function exportJournal(
 
 async function runExport(context: ExportContext, maxArchiveBytes: number): Promise<ExportResult> {
   const { journal, omissions } = context;
-  await waitForRunningPull(context);
-  const hasPendingPull = (await listJobs(journal, ['pull'])).length > 0;
+  const hasPendingPull = !(await waitForPull(context));
   const exportedAt = journal.dependencies.clock.getCurrentTime();
 
+  // PDFs come first, so one that is split during the export is included as a file or as pages.
+  await stageQueuedPdfs(context);
   const pagesByDate = await listPagesByDate(journal);
   const pages = [...pagesByDate.values()].flat();
   await stageImages(context, pages);
@@ -61,19 +64,21 @@ async function runExport(context: ExportContext, maxArchiveBytes: number): Promi
   return { archives, pageCount: pages.length, omissions, hasPendingPull };
 }
 
-/** A phone that was just restored has only part of the journal until its first pull ends. */
-function waitForRunningPull({ journal, signal }: ExportContext): Promise<void> {
-  const { state } = journal.jobRunner;
-  return new Promise((resolve) => {
-    const unsubscribe = state.subscribe(resolveUnlessPulling);
-    signal.addEventListener('abort', resolveUnlessPulling);
-    resolveUnlessPulling();
-
-    function resolveUnlessPulling(): void {
-      const isPulling = state.getState().runningJobs.some(({ type }) => type === 'pull');
-      if (isPulling && !signal.aborted) return;
-      unsubscribe();
-      resolve();
+/**
+ * A phone that was just restored has only part of the journal until its first pull ends.
+ * Resolves with false when a queued pull has failed or does not start.
+ */
+async function waitForPull({ journal, signal }: ExportContext): Promise<boolean> {
+  let queuedDurationMs = 0;
+  while (!signal.aborted && queuedDurationMs < PULL_START_TIMEOUT_MS) {
+    const [pullJob] = await listJobs(journal, ['pull']);
+    if (!pullJob) return true;
+    const { isOnline, runningJobs } = journal.jobRunner.state.getState();
+    if (!runningJobs.some(({ type }) => type === 'pull')) {
+      if (!isOnline || pullJob.errorCode) return false;
+      queuedDurationMs += PULL_POLL_INTERVAL_MS;
     }
-  });
+    await new Promise((resolve) => setTimeout(resolve, PULL_POLL_INTERVAL_MS));
+  }
+  return false;
 }

@@ -1,24 +1,18 @@
 import { and, eq, isNotNull } from 'drizzle-orm';
-import { getMonthRange, listDates, shiftMonth, type IsoDate } from '@/utils/dates';
-import { isReadable, UNREADABLE, type Decrypted } from '../crypto/envelope';
+import { getMonthRange, shiftMonth, type IsoDate } from '@/utils/dates';
+import { UNREADABLE, type Decrypted } from '../crypto/envelope';
 import { records } from '../database/schema';
 import type { Store } from '../journal/types';
 import {
-  computeAverageEnergy,
   computeEnergyTrend,
+  computeFigures,
   computeThemeShifts,
-  countThemes,
-  type ThemeCount,
+  type Figures,
   type ThemeShift,
 } from '../reflections/figures';
 import { getDayPeriod, getPeriodRange, PERIOD_RULES, type Period } from '../reflections/periods';
 import { listMirrors, readReflection } from '../reflections/reflectionRecords';
-import type {
-  DailyMirror,
-  MoodLabel,
-  ReflectionByKind,
-  ReflectionKind,
-} from '../reflections/schemas';
+import type { DailyMirror, ReflectionByKind, ReflectionKind } from '../reflections/schemas';
 import {
   getDayMarkdownPath,
   readExportedPages,
@@ -36,11 +30,9 @@ export interface ExportedDay {
   mirror: Decrypted<DailyMirror> | null;
 }
 
-export interface ExportedReport extends ReportPeriod {
+export interface ExportedReport
+  extends ReportPeriod, Pick<Figures, 'averageEnergy' | 'themeCounts' | 'moodCounts'> {
   energyByDay: { date: IsoDate; energy: number | null }[];
-  averageEnergy: number | null;
-  themeCounts: ThemeCount[];
-  moodCounts: { moodLabel: MoodLabel; count: number }[];
   /** Of a month only. */
   energyTrend?: number;
   themeShifts?: ThemeShift[];
@@ -82,25 +74,13 @@ export async function readExportedReport(
   if (prose === UNREADABLE) {
     omissions.push({ path: getReportMarkdownPath(period), reason: 'reflectionUnreadable' });
   }
-  const hasFigures = mirrors.length >= PERIOD_RULES[period.kind].minInputCount;
-  if (!hasFigures && !isReadable(prose)) return null;
+  if (mirrors.length === 0) return null;
+  if (prose === null && mirrors.length < PERIOD_RULES[period.kind].minInputCount) return null;
 
-  const moodLabels = mirrors.map(({ moodLabel }) => moodLabel);
-  const report: ExportedReport = {
-    ...period,
-    energyByDay: listDates(dateRange).map((date) => ({
-      date,
-      energy: mirrors.find((mirror) => mirror.date === date)?.energy ?? null,
-    })),
-    averageEnergy: hasFigures ? computeAverageEnergy(mirrors) : null,
-    themeCounts: countThemes(mirrors),
-    moodCounts: [...new Set(moodLabels)].map((moodLabel) => ({
-      moodLabel,
-      count: moodLabels.filter((label) => label === moodLabel).length,
-    })),
-    prose,
-  };
-  if (period.kind === 'weeklyReport' || !hasFigures) return report;
+  const { days, ...figures } = computeFigures(dateRange, mirrors);
+  const energyByDay = days.map(({ date, mirror }) => ({ date, energy: mirror?.energy ?? null }));
+  const report = { ...period, ...figures, energyByDay, prose };
+  if (period.kind === 'weeklyReport') return report;
 
   const previousMonth = await listMirrors(journal, getMonthRange(shiftMonth(period.id, -1)));
   return {

@@ -39,9 +39,7 @@ function formatDayCount(count: number): string {
 function formatEnergy({ averageEnergy, energyTrend, energyByDay }: ExportedReport): string[] {
   const writtenDays = energyByDay.filter(({ energy }) => energy !== null);
   return [
-    averageEnergy === null
-      ? ''
-      : translate('account.archive.averageEnergy', { energy: averageEnergy.toFixed(1) }),
+    translate('account.archive.averageEnergy', { energy: averageEnergy.toFixed(1) }),
     energyTrend === undefined
       ? ''
       : translate('account.archive.energyTrend', { slope: energyTrend.toFixed(2) }),

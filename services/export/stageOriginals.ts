@@ -1,5 +1,8 @@
-import { AppError } from '../errors';
+import { AppError, getErrorCode } from '../errors';
+import { readPdfContent, readPdfMetadata } from '../imports/pdfQueue';
+import { listJobs } from '../jobs/jobQueue';
 import { loadPageImage } from '../pages/pageImages';
+import { escapeFileName } from './escapeText';
 import type { PageListing } from './exportedPages';
 import type { ExportContext } from './types';
 
@@ -21,6 +24,19 @@ export async function stageImages(context: ExportContext, pages: PageListing[]):
     );
     const failure = results.find((result) => result.status === 'rejected');
     if (failure) throw failure.reason;
+  }
+}
+
+export async function stageQueuedPdfs(context: ExportContext): Promise<void> {
+  const { journal } = context;
+  for (const [index, { targetId }] of (await listJobs(journal, ['renderPdf'])).entries()) {
+    const metadata = await readPdfMetadata(journal, targetId).catch((error: unknown) => {
+      if (getErrorCode(error) !== 'unreadable_record') throw error;
+      return null;
+    });
+    const nameParts = [index + 1, metadata?.entryDate, metadata?.name?.replace(/\.pdf$/i, '')];
+    const path = `waiting-pdfs/${escapeFileName(nameParts.filter(Boolean).join('_'))}.pdf`;
+    await stageOriginal(context, path, () => readPdfContent(journal, targetId));
   }
 }
 
