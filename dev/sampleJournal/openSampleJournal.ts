@@ -3,7 +3,6 @@ import { completeKeySetup } from '@/services/auth/keySetup';
 import { startSession } from '@/services/auth/sessionLifecycle';
 import type { Session } from '@/services/auth/sessionState';
 import { verifyAccess } from '@/services/billing/access';
-import type { Journal } from '@/services/journal/types';
 import type { DevApi } from '../devApi';
 import { fillSampleJournal, type SampleProgress } from './fillSampleJournal';
 

@@ -1,13 +1,14 @@
 export const account = {
   export: {
     title: 'Export everything',
-    headline: 'Your journal, yours to keep',
-    introduction: 'One ZIP file that opens on any computer, with or without Longhand.',
+    headline: 'Yours to keep',
+    introduction:
+      'Your whole journal as a ZIP file that opens on any computer, with or without Longhand.',
     pages: { title: 'Every page', detail: 'Its picture and its text, day by day' },
     reflections: { title: 'Every mirror and report', detail: 'With their quotes and figures' },
     data: { title: 'A data file', detail: 'The whole journal as JSON, for other apps' },
     unencrypted: 'The export is not encrypted. Anyone who has it can read it.',
-    offline: 'You are offline. Pictures that are not on this phone will be left out, and listed.',
+    offline: 'Only pictures that are on this phone can be included now. Any others will be listed.',
     start: 'Create export',
     preparing: 'Checking for new pages',
     phases: {

@@ -12,7 +12,7 @@ import {
 } from '../reflections/figures';
 import { getDayPeriod, getPeriodRange, PERIOD_RULES, type Period } from '../reflections/periods';
 import { listMirrors, readReflection } from '../reflections/reflectionRecords';
-import type { DailyMirror, ReflectionByKind, ReflectionKind } from '../reflections/schemas';
+import type { DailyMirror, ReflectionByKind } from '../reflections/schemas';
 import {
   getDayMarkdownPath,
   readExportedPages,
