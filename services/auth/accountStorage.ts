@@ -1,6 +1,8 @@
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
 import type { User } from '../api/types';
+import { deriveVerifiedKeys } from '../crypto/keyCheck';
+import type { JournalKeys } from '../crypto/keys';
 import type { Dependencies } from '../dependencies';
 import { deleteLocalJournal } from '../journal/openJournal';
 import { readPreference, writePreference, type Preference } from '../preferences';
@@ -49,6 +51,14 @@ export async function readContentKey(
   return hex === null ? null : hexToBytes(hex);
 }
 
+export async function readVerifiedKeys(
+  dependencies: Dependencies,
+  user: User,
+): Promise<JournalKeys | null> {
+  const contentKey = await readContentKey(dependencies, user.id);
+  return contentKey && deriveVerifiedKeys(user, contentKey);
+}
+
 export function writeContentKey(
   { secretStore }: Dependencies,
   userId: string,
@@ -59,6 +69,16 @@ export function writeContentKey(
 
 export async function listInactiveUsers(dependencies: Dependencies): Promise<User[]> {
   return (await readPreference(dependencies, INACTIVE_USERS)) ?? [];
+}
+
+/** Returns the current user, else the latest inactive user whose journal this phone can open. */
+export async function findLastUser(dependencies: Dependencies): Promise<User | null> {
+  const currentUser = await readPreference(dependencies, CURRENT_USER);
+  if (currentUser) return currentUser;
+  for (const user of (await listInactiveUsers(dependencies)).reverse()) {
+    if (await readVerifiedKeys(dependencies, user)) return user;
+  }
+  return null;
 }
 
 /** The replaced user becomes inactive: they lose their session token, and keep key and journal. */

@@ -13,6 +13,7 @@ import {
   getSecretKey,
   listInactiveUsers,
   readContentKey,
+  readVerifiedKeys,
   writeContentKey,
 } from './accountStorage';
 import { runTransition, type Session, type SessionState } from './sessionState';
@@ -33,12 +34,12 @@ const OFFLINE_DEPENDENCIES: Pick<Dependencies, 'fetch' | 'connectivity'> = {
 export async function readSessionState(session: Session): Promise<SessionState> {
   const { dependencies } = session;
   const user = await readPreference(dependencies, CURRENT_USER);
-  if (!user) return readSignedOutState(dependencies, null);
+  if (!user) return readSignedOutState(dependencies);
   const [sessionToken, storedKey] = await Promise.all([
     dependencies.secretStore.getItem(getSecretKey('sessionToken', user.id)),
     readContentKey(dependencies, user.id),
   ]);
-  if (!sessionToken) return readSignedOutState(dependencies, user);
+  if (!sessionToken) return readSignedOutState(dependencies);
 
   const onSessionExpired = (): void => void expireSession(session, user);
   const account = createAccount(dependencies, sessionToken, user, onSessionExpired);
@@ -74,8 +75,7 @@ async function openOrphanedJournal(
   const deletedUser = inactiveUsers.find(({ id, email }) => email === user.email && id !== user.id);
   if (!deletedUser) return null;
 
-  const contentKey = await readContentKey(dependencies, deletedUser.id);
-  const keys = contentKey && deriveVerifiedKeys(deletedUser, contentKey);
+  const keys = await readVerifiedKeys(dependencies, deletedUser);
   if (!keys) {
     await deleteAccountData(dependencies, deletedUser.id);
     return openOrphanedJournal(dependencies, user);

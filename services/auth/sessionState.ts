@@ -9,6 +9,7 @@ export type SessionState =
   | { status: 'loading' }
   /** The keychain or the database failed. This never means that there is no key. */
   | { status: 'storageUnavailable' }
+  /** `hasSessionExpired`: an account's key and journal are still on this phone. */
   | { status: 'signedOut'; lastEmail?: string; hasSessionExpired?: boolean }
   | { status: 'awaitingMail'; request: SignInRequest }
   | { status: 'accountDeleted' }

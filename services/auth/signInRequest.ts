@@ -1,9 +1,8 @@
 import { createApiClient, readResponse } from '../api/client';
-import type { User } from '../api/types';
 import type { Clock, Dependencies } from '../dependencies';
 import { AppError } from '../errors';
 import { readPreference, writePreference } from '../preferences';
-import { CURRENT_USER, SIGN_IN_REQUEST, type SignInRequest } from './accountStorage';
+import { findLastUser, SIGN_IN_REQUEST, type SignInRequest } from './accountStorage';
 import { findAccount, setSessionState, type Session, type SessionState } from './sessionState';
 
 const RESEND_COOLDOWN_SECONDS = 60;
@@ -29,7 +28,7 @@ export async function requestSignInLink(session: Session, typedEmail: string): P
 
 /** Returns to the address form, with `request.email` to correct. */
 export async function cancelSignInRequest(session: Session, request: SignInRequest): Promise<void> {
-  const hasSessionExpired = (await readPreference(session.dependencies, CURRENT_USER)) !== null;
+  const hasSessionExpired = (await findLastUser(session.dependencies)) !== null;
   await saveSignInRequest(session, null, {
     status: 'signedOut',
     lastEmail: request.email,
@@ -49,17 +48,14 @@ export function getLastEmail(state: SessionState): string | undefined {
   return state.status === 'signedOut' ? state.lastEmail : undefined;
 }
 
-/** `expiredUser` is the current user when their session has expired. */
-export async function readSignedOutState(
-  dependencies: Dependencies,
-  expiredUser: User | null,
-): Promise<SessionState> {
+export async function readSignedOutState(dependencies: Dependencies): Promise<SessionState> {
   const request = await readPreference(dependencies, SIGN_IN_REQUEST);
   if (request && getAgeSeconds(request, dependencies.clock) < LINK_LIFETIME_SECONDS) {
     return { status: 'awaitingMail', request };
   }
-  return expiredUser
-    ? { status: 'signedOut', lastEmail: expiredUser.email, hasSessionExpired: true }
+  const lastUser = await findLastUser(dependencies);
+  return lastUser
+    ? { status: 'signedOut', lastEmail: lastUser.email, hasSessionExpired: true }
     : { status: 'signedOut', lastEmail: request?.email };
 }
 

@@ -35,6 +35,21 @@ describe('signOut', () => {
 });
 
 describe('deactivateAccount', () => {
+  it('offers the earlier account whose journal is still on the phone', async () => {
+    const phone = await createPhone();
+    const firstEmail = phone.email;
+    phone.email = `other-${firstEmail}`;
+    await phone.signIn();
+
+    await deactivateAccount(phone.session);
+
+    expect(getState(phone)).toEqual({
+      status: 'signedOut',
+      lastEmail: firstEmail,
+      hasSessionExpired: true,
+    });
+  });
+
   it('keeps the words of an unfinished Key Setup', async () => {
     const phone = await createSignedOutPhone();
     await phone.signIn();
