@@ -1,0 +1,1 @@
+export { LostPhraseScreen as default } from '@/components/keys/LostPhraseScreen';
