@@ -37,7 +37,9 @@ test('add page', async ({ app, page }) => {
 
 test('add page when read-only', async ({ app, page }) => {
   await app.launchSignedIn({ status: 'expired' });
-  await page.getByRole('button', { name: /read/i }).click();
+  await app.pressButton('Read your journal');
+  await expect(app.getText('No pages yet today')).toBeVisible();
+  // Only a link leads here, and a page load would start at the Paywall again.
   await page.evaluate(() => {
     history.pushState(null, '', '/add');
     dispatchEvent(new PopStateEvent('popstate'));
@@ -56,6 +58,22 @@ test('camera', async ({ app, context, page }) => {
   await app.pressButton('Take photo');
   await expect(app.getText('Review')).toBeVisible();
   await captureScreen(page, 'add-camera-shot');
+});
+
+test('camera that does not start', async ({ app, context, page }) => {
+  await context.grantPermissions(['camera']);
+  await app.launchSignedIn({ path: '/add' });
+  await app.pressButton('I understand');
+  // The permission request asks for any video; the preview asks for a particular camera.
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = async ({ video }) => {
+      if (video === true) return new MediaStream();
+      throw new DOMException('The camera is in use', 'NotReadableError');
+    };
+  });
+  await app.pressButton(/Photograph your pages/);
+  await expect(app.getText('The camera did not start')).toBeVisible();
+  await captureScreen(page, 'add-camera-failed');
 });
 
 test('review', async ({ app, devApi, page }) => {
@@ -82,6 +100,10 @@ test('review', async ({ app, devApi, page }) => {
   await captureSheet(app, 'Back', 'review-discard');
   await app.pressButton(/Written today/);
   await captureScreen(page, 'review-date');
+  await app.pressButton(/choose another month/);
+  await captureScreen(page, 'review-month');
+  await app.pressButton(/choose another year/);
+  await captureScreen(page, 'review-year');
   await app.getText('Use the dates on the pages').click();
   await app.pressButton('Rotate');
   await app.pressButton('Split');

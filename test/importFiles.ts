@@ -35,7 +35,7 @@ export async function createPdf(pageSizes: [number, number][]): Promise<Uint8Arr
 }
 
 /** Returns the size of `image`, and the names of its quarters that are mostly black. */
-export async function inspectImage(image: Uint8Array) {
+async function inspectImage(image: Uint8Array) {
   const { width, height } = await sharp(image).metadata();
   const levels = await sharp(image).resize(2, 2, { fit: 'fill' }).grayscale().raw().toBuffer();
   const darkQuarters = ['topLeft', 'topRight', 'bottomLeft', 'bottomRight'].filter(

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { openSettings } from 'expo-linking';
 import { router } from 'expo-router';
+import { Linking } from 'react-native';
 import { enqueuePdf } from '@/services/imports/pdfQueue';
 import { createPhone, createSignedOutPhone, renderApp } from '@/test/jest/renderApp';
 
@@ -17,10 +17,6 @@ jest.mock('expo-camera', () => {
     },
   };
 });
-jest.mock('expo-linking', () => ({
-  ...jest.requireActual('expo-linking'),
-  openSettings: jest.fn(async () => undefined),
-}));
 // Jest computes no layout.
 jest.mock('./FittedFrame', () => ({
   FittedFrame: ({ renderContent }) => renderContent({ width: 300, height: 400 }),
@@ -92,7 +88,7 @@ describe('the camera', () => {
 
     await pressControl('Open settings');
 
-    expect(openSettings).toHaveBeenCalled();
+    expect(Linking.openSettings).toHaveBeenCalled();
   });
 
   it('says so when it does not start', async () => {

@@ -7,7 +7,12 @@ import { useJournalMutation } from '@/hooks/useJournalQuery';
 import { useToday } from '@/hooks/useToday';
 import { translate } from '@/locales';
 import type { Job } from '@/services/database/schema';
-import { deleteQueuedPdf, retryQueuedPdf, type QueuedPdf } from '@/services/imports/pdfQueue';
+import {
+  canRetryPdf,
+  deleteQueuedPdf,
+  retryQueuedPdf,
+  type QueuedPdf,
+} from '@/services/imports/pdfQueue';
 import { formatDateWithOptionalYear, formatTime } from '@/utils/formatDate';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -43,7 +48,7 @@ export function PendingPdfCard({ pdf }: { pdf: QueuedPdf }): ReactNode {
         <Text variant="bodySmall" color={hasFailed ? 'danger' : 'textSecondary'}>
           {statusText}
         </Text>
-        {isEntitled && pdf.job.errorCode !== null && (
+        {isEntitled && canRetryPdf(pdf) && (
           <Button
             label={translate('common.tryAgain')}
             accessibilityLabel={translate('capture.pendingPdf.retry', { name })}

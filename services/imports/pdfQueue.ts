@@ -75,6 +75,11 @@ export async function listQueuedPdfs(store: Store): Promise<QueuedPdf[]> {
   return queuedPdfs.sort((first, second) => first.createdAtMs - second.createdAtMs);
 }
 
+/** True after a failed run, unless the PDF itself is at fault. */
+export function canRetryPdf({ job }: QueuedPdf): boolean {
+  return job.errorCode !== null && !job.errorCode.startsWith('pdf_');
+}
+
 export function retryQueuedPdf(journal: Journal, pdfId: string): Promise<void> {
   return journal.runTransaction(async (transaction) => {
     if (await readPdfMetadata(transaction, pdfId))
