@@ -10,6 +10,9 @@ import { ListSkeleton, ScreenList } from '../ui/ScreenList';
 import { Text } from '../ui/Text';
 import { SearchMatchRow } from './SearchMatchRow';
 
+/** Fits the progress bar, so the results do not move when the search completes. */
+const STATUS_HEIGHT = 52;
+
 export function SearchResults({ result, hasFailed, retry }: Search): ReactNode {
   if (hasFailed || !result) {
     const placeholder = hasFailed ? <LoadFailure onRetry={retry} /> : <ListSkeleton />;
@@ -53,13 +56,11 @@ function SearchStatus({ matches, isComplete, searchedCount, totalCount }: Search
   );
 }
 
-const STATUS_HEIGHT = 48;
-
 const styles = StyleSheet.create({
   placeholder: {
     flex: 1,
     paddingHorizontal: sizes.screenPadding,
     paddingTop: STATUS_HEIGHT + spacing.sm,
   },
-  status: { minHeight: STATUS_HEIGHT, justifyContent: 'center', paddingBottom: spacing.xs },
+  status: { minHeight: STATUS_HEIGHT, justifyContent: 'center', paddingBottom: spacing.sm },
 });

@@ -4,21 +4,24 @@ import { translate } from '@/locales';
 import { deletePage } from '@/services/pages/pageActions';
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
-import { navigateBack } from '../ui/Header';
 import type { PageButtonProps } from './pageButtonProps';
 
-/** Deletes the page after a confirmation, and leaves its screen. */
-export function DeletePageButton({ pageId, ...buttonProps }: PageButtonProps): ReactNode {
+interface Props extends PageButtonProps {
+  label: string;
+  onDeleted?: () => void;
+}
+
+/** Deletes the page after a confirmation. */
+export function DeletePageButton({ pageId, onDeleted, ...buttonProps }: Props): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
   const deletion = useJournalMutation(async (journal) => {
     await deletePage(journal, pageId);
     // Not in `onSuccess`, which is skipped once the deletion has unmounted this button.
-    navigateBack();
+    onDeleted?.();
   });
   return (
     <>
       <Button
-        label={translate('page.actions.delete')}
         icon="trash-outline"
         isCompact
         onPress={() => setIsConfirming(true)}

@@ -4,8 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { useEntitlementGuard } from '@/hooks/useEntitlementGuard';
 import { translate } from '@/locales';
 import { UNREADABLE } from '@/services/crypto/envelope';
+import { isStalled } from '@/services/pages/pageState';
 import type { Page } from '@/services/pages/pageViews';
 import { Button } from '../ui/Button';
+import { navigateBack } from '../ui/Header';
 import { ChangeDateButton } from './ChangeDateButton';
 import { DeletePageButton } from './DeletePageButton';
 import { ReprocessButton } from './ReprocessButton';
@@ -14,6 +16,8 @@ export function PageFooter({ page }: { page: Page }): ReactNode {
   const runIfEntitled = useEntitlementGuard();
   const isUnreadable = page.transcript === UNREADABLE;
   const isEditable = !isUnreadable && (page.hasTranscript || page.status === 'failed');
+  // A stalled page has this action in its notice.
+  const isReprocessable = !isUnreadable && page.job === null && !isStalled(page.state);
   const buttonProps = { pageId: page.id, variant: 'plain', style: styles.action } as const;
   return (
     <>
@@ -31,9 +35,12 @@ export function PageFooter({ page }: { page: Page }): ReactNode {
           entryDate={page.entryDate}
           label={translate('page.actions.changeDate')}
         />
-        {/* In any other state, the page's notice offers the next step. */}
-        {page.state === 'done' && !isUnreadable && <ReprocessButton {...buttonProps} />}
-        <DeletePageButton {...buttonProps} />
+        {isReprocessable && <ReprocessButton {...buttonProps} />}
+        <DeletePageButton
+          {...buttonProps}
+          label={translate('page.actions.delete')}
+          onDeleted={navigateBack}
+        />
       </View>
     </>
   );

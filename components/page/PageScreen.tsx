@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
-import { spacing } from '@/constants/theme';
 import { translate } from '@/locales';
 import type { PageDetails } from '@/services/pages/pageDetails';
 import { openDay } from '../mirror/openDay';
@@ -33,7 +32,7 @@ function PageContent({ page, quote }: { page: PageDetails; quote: string }): Rea
   const contentRef = useRef<View>(null);
   const dayButton = !page.isUndated && (
     <IconButton
-      icon="today-outline"
+      icon="sparkles-outline"
       label={translate('page.openDay')}
       onPress={() => openDay(page.entryDate)}
     />
@@ -59,5 +58,5 @@ function PageContent({ page, quote }: { page: PageDetails; quote: string }): Rea
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm },
+  content: { gap: 12 },
 });

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { translate } from '@/locales';
-import { deletePage, dismissRejectedDate, keepEarlierText } from '@/services/pages/pageActions';
+import { dismissRejectedDate, keepEarlierText } from '@/services/pages/pageActions';
 import { isStalled } from '@/services/pages/pageState';
 import type { PageSummary } from '@/services/pages/pageViews';
 import { retryPage } from '@/services/pages/reprocessing';
 import { ActionButton } from './ActionButton';
 import { ChangeDateButton } from './ChangeDateButton';
+import { DeletePageButton } from './DeletePageButton';
 import { ReprocessButton } from './ReprocessButton';
 
 /** The buttons that move a stalled or blocked page on. */
@@ -21,9 +22,10 @@ export function PageStateActions({ page }: { page: PageSummary }): ReactNode {
   }
   if (state === 'duplicate') {
     return (
-      <ActionButton
+      <DeletePageButton
+        pageId={id}
         label={translate('page.actions.removeCopy')}
-        runAction={(journal) => deletePage(journal, id)}
+        variant="outline"
       />
     );
   }

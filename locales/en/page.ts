@@ -5,7 +5,7 @@ export const page = {
   position: 'Page %{number} of %{pageCount}',
   previousPage: 'Previous page',
   nextPage: 'Next page',
-  openDay: 'Open this day',
+  openDay: 'Open the mirror of this day',
   transcript: 'What we read',
   editedByUser: 'Corrected by you',
   uncertainWords: {
@@ -26,7 +26,7 @@ export const page = {
   },
   missing: {
     title: 'This page is not here',
-    message: 'It was deleted, or has not reached this phone yet.',
+    message: 'It may have been deleted, or it may not have reached this phone yet.',
     goBack: 'Go back',
   },
   image: {
@@ -39,7 +39,7 @@ export const page = {
     failed: 'The picture did not load. %{reason}',
   },
   states: {
-    waiting: { title: 'Waiting', message: 'It will be read in a moment.' },
+    waiting: { title: 'Waiting', message: 'Its turn comes in a moment.' },
     uploading: { title: 'Uploading', message: 'Saving an encrypted copy.' },
     recognising: { title: 'Reading', message: 'Turning your handwriting into text.' },
     retrying: { title: 'Trying again at %{time}', message: '%{reason}' },
@@ -72,8 +72,8 @@ export const page = {
     },
     done: { title: 'Read', message: 'This page is in your journal.' },
   },
-  waitingOffline: 'It will be read when you are back online.',
-  waitingForSubscription: 'It will be read once your subscription is active.',
+  waitingOffline: 'It continues when you are back online.',
+  waitingForSubscription: 'It continues once your subscription is active.',
   actions: {
     editText: 'Edit text',
     changeDate: 'Change date',
@@ -100,8 +100,8 @@ export const page = {
   },
   dateSheetTitle: 'When did you write it?',
   dateSuggestion: {
-    title: 'This page is dated %{date}',
-    message: 'Would you like to move it to that day?',
+    title: 'Dated %{date}',
+    message: 'That is the date written on this page.',
     move: 'Move the page',
     dismiss: 'Leave it',
   },

@@ -1,0 +1,67 @@
+import { addProcessedPage, refuseRecognition } from '@/test/pages';
+import { captureScreen } from './support/captureScreen';
+import { expect, test } from './support/fixtures';
+
+const TEXTS = [
+  'Exhausted and sad. I let the phone ring out and walked home along the river.',
+  'Worried about the deadline, and said nothing about it.',
+  'An ordinary day, finally. Soup, the river, an early night.',
+  'A calm morning by the River Inn. There is nothing to fix tonight.',
+  'Laughed until it hurt. So happy, so grateful for these friends.',
+  'הלכתי לנהר לפני שכולם קמו, the river, ואני כל הזמן אומרת שאין לי זמן.',
+];
+const DAYS = [1, 2, 4, 5, 7, 10, 11, 12, 14, 16, 19, 21, 22, 24, 25, 28, 30, 31];
+
+test('the Journal and its search', async ({ app, page }) => {
+  await app.launchSignedIn({
+    path: '/journal',
+    async prepareJournal(phone) {
+      for (const [index, day] of DAYS.entries()) {
+        const entryDate = `2026-12-${String(day).padStart(2, '0')}`;
+        await phone.addPage(`${day} Dec\n${TEXTS[index % TEXTS.length]}`, { entryDate });
+      }
+      await addProcessedPage(phone, TEXTS[3]);
+      await refuseRecognition(phone);
+      await phone.addPage('Too tired to write.', { entryDate: '2026-12-29' });
+    },
+  });
+  await expect(app.getText('Wednesday 6')).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /^Wednesday 30 .*“/ }).locator('img'),
+  ).toBeVisible();
+  await captureScreen(page, 'journal', 2600);
+  await app.pressButton('Previous month');
+  await captureScreen(page, 'journal-month');
+  await app.pressButton(/choose another month/);
+  await captureScreen(page, 'journal-month-picker');
+  await page.getByRole('radio', { name: 'Mar' }).click();
+  await captureScreen(page, 'journal-nothing-earlier');
+
+  await app.setIsOnline(false);
+  await page.getByRole('searchbox').fill('river');
+  await expect(app.getText(/Found on/)).toBeVisible();
+  await captureScreen(page, 'journal-search-offline');
+  await page.getByRole('searchbox').fill('zeppelin');
+  await expect(app.getText('No page says that')).toBeVisible();
+  await captureScreen(page, 'journal-search-empty');
+
+  // Ends the search's slice after a few pages, and drops the timer of the next slice.
+  await page.evaluate(() => {
+    const scheduleTimeout = window.setTimeout;
+    let timeMs = performance.now();
+    performance.now = () => (timeMs += 4);
+    window.setTimeout = (callback, delayMs) => {
+      if (delayMs !== 0) return scheduleTimeout(callback, delayMs);
+      window.setTimeout = scheduleTimeout;
+    };
+  });
+  await page.getByRole('searchbox').fill('river');
+  await expect(app.getText('Searching older pages')).toBeVisible();
+  await captureScreen(page, 'journal-search-progress');
+});
+
+test('an empty Journal', async ({ app, page }) => {
+  await app.launchSignedIn({ path: '/journal' });
+  await expect(app.getText('Your days will gather here')).toBeVisible();
+  await captureScreen(page, 'journal-empty');
+});
