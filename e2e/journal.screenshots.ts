@@ -1,4 +1,5 @@
 import { addProcessedPage, refuseRecognition } from '@/test/pages';
+import { listDates } from '@/utils/dates';
 import { captureScreen } from './support/captureScreen';
 import { expect, test } from './support/fixtures';
 
@@ -23,6 +24,9 @@ test('the Journal and its search', async ({ app, page }) => {
       await addProcessedPage(phone, TEXTS[3]);
       await refuseRecognition(phone);
       await phone.addPage('Too tired to write.', { entryDate: '2026-12-29' });
+      for (const entryDate of listDates({ firstDate: '1998-01-10', lastDate: '1998-01-22' })) {
+        await phone.addPage(`Snow on ${entryDate}.`, { entryDate });
+      }
     },
   });
   await expect(app.getText('Wednesday 6')).toBeVisible();
@@ -30,7 +34,14 @@ test('the Journal and its search', async ({ app, page }) => {
     page.getByRole('button', { name: /^Wednesday 30 .*“/ }).locator('img'),
   ).toBeVisible();
   await captureScreen(page, 'journal', 2600);
+  await page.mouse.move(200, 600);
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(app.getText('Your journal begins here.')).toBeInViewport({ timeout: 500 });
+  }).toPass({ timeout: 60_000 });
+  await captureScreen(page, 'journal-first-day');
   await app.pressButton('Previous month');
+  await page.mouse.wheel(0, -2000);
   await captureScreen(page, 'journal-month');
   await app.pressButton(/choose another month/);
   await captureScreen(page, 'journal-month-picker');

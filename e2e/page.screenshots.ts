@@ -12,6 +12,14 @@ const TEXT = `Walked to the river before anyone was up. ${QUOTE} Said yes to [[M
 const MIXED_TEXT =
   'הלכתי לנהר לפני שכולם קמו. אני כל הזמן [[אומרת]] שאין לי זמן.\nBack by eight, with wet shoes and no regrets.\nمشيت إلى النهر قبل أن يستيقظ أحد.\n';
 
+/** The browser has no on-screen keyboard, so the viewport shrinks to what one would leave. */
+async function captureAboveKeyboard(page, name) {
+  await page.setViewportSize({ width: 320, height: 376 });
+  await page.getByLabel('Zoom out').click();
+  await page.screenshot({ path: `screenshots/320/${name}-keyboard.png` });
+  await page.setViewportSize({ width: 390, height: 844 });
+}
+
 test('a page and its actions', async ({ app, page }) => {
   await launchOnPage(app, TEXT, { reply: { languages: ['en', 'de'] } });
   await expect(app.getText('What we read')).toBeVisible();
@@ -27,10 +35,12 @@ test('a page and its actions', async ({ app, page }) => {
 
   await page.getByRole('link', { name: 'Marta' }).click();
   await captureScreen(page, 'page-word');
+  await captureAboveKeyboard(page, 'page-word');
   await app.pressButton('Back');
 
   await app.pressButton('Edit text');
   await captureScreen(page, 'page-edit');
+  await captureAboveKeyboard(page, 'page-edit');
   await page.getByLabel('Text of the page').fill('Far too much. '.repeat(900));
   await app.pressButton('Save');
   await captureScreen(page, 'page-edit-error');
@@ -105,9 +115,9 @@ test('two edits of a page', async ({ app, page }) => {
   await captureScreen(page, 'page-versions-resolved');
 });
 
-test('a page without its image', async ({ app, devApi, page }) => {
+test('a page without its image', async ({ app, page }) => {
   await page.route('**/pages/*/image', () => {});
-  const phone = await launchOnPage(app, TEXT);
+  await launchOnPage(app, TEXT);
   await expect(app.getText('What we read')).toBeVisible();
   await captureScreen(page, 'page-image-loading');
 
@@ -118,10 +128,8 @@ test('a page without its image', async ({ app, devApi, page }) => {
   await captureScreen(page, 'page-offline');
 
   await app.setIsOnline(true);
-  await devApi.setEntitlementStatus(phone.sessionToken, 'expired');
-  await page.reload();
   await expect(app.getText(/did not load/)).toBeVisible();
-  await captureScreen(page, 'page-read-only');
+  await captureScreen(page, 'page-image-error');
 });
 
 test('pending pages', async ({ app, devApi, page }) => {

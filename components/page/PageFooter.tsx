@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { spacing } from '@/constants/theme';
 import { useEntitlementGuard } from '@/hooks/useEntitlementGuard';
 import { translate } from '@/locales';
 import { UNREADABLE } from '@/services/crypto/envelope';
@@ -48,5 +49,5 @@ export function PageFooter({ page }: { page: Page }): ReactNode {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap' },
-  action: { flexGrow: 1, gap: 6, paddingHorizontal: 0 },
+  action: { flexGrow: 1, gap: spacing.xs, paddingHorizontal: 0 },
 });

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radii } from '@/constants/theme';
 import { usePageImage } from '@/hooks/usePageImage';
 import { translate } from '@/locales';
@@ -10,14 +10,20 @@ import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import { ImagePlaceholder } from './ImagePlaceholder';
 
-export const PREVIEW_HEIGHT = 230;
+/** Of the window's height, so that a small phone also shows the first lines of the text. */
+const PREVIEW_HEIGHT_RATIO = 0.275;
+
+export function usePreviewHeight(): number {
+  return Math.round(useWindowDimensions().height * PREVIEW_HEIGHT_RATIO);
+}
 
 /** The top of the page's image, which opens the whole image. */
 export function PagePreview({ page }: { page: ImageOwner }): ReactNode {
   const query = usePageImage(page, 'image');
+  const frameStyle = [styles.frame, { minHeight: usePreviewHeight() }];
   if (!query.data) {
     return (
-      <View style={styles.frame}>
+      <View style={frameStyle}>
         <ImagePlaceholder query={query} />
       </View>
     );
@@ -26,7 +32,7 @@ export function PagePreview({ page }: { page: ImageOwner }): ReactNode {
     <Touchable
       aria-label={translate('page.image.enlarge')}
       onPress={() => router.push(`/page/${page.id}/image`)}
-      style={styles.frame}
+      style={frameStyle}
     >
       <Image
         source={{ uri: query.data }}
@@ -43,7 +49,7 @@ export function PagePreview({ page }: { page: ImageOwner }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  frame: { minHeight: PREVIEW_HEIGHT, borderRadius: radii.lg, overflow: 'hidden' },
+  frame: { borderRadius: radii.lg, overflow: 'hidden' },
   badge: {
     position: 'absolute',
     right: 10,

@@ -9,17 +9,18 @@ import { Header, navigateBack } from '../ui/Header';
 import { QueryResult } from '../ui/QueryResult';
 import { Screen } from '../ui/Screen';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
-import { PREVIEW_HEIGHT } from './PagePreview';
+import { usePreviewHeight } from './PagePreview';
 
 /** Loads the page of the route's `id`, and shows the loading, error and missing states. */
 export function PageRoute({ children }: { children: (page: PageDetails) => ReactNode }): ReactNode {
   const { id } = useLocalSearchParams();
   const query = usePage(String(id));
+  const previewHeight = usePreviewHeight();
   if (query.data) return children(query.data);
 
   const placeholder = (
     <Skeleton>
-      <SkeletonBlock height={PREVIEW_HEIGHT} />
+      <SkeletonBlock height={previewHeight} />
     </Skeleton>
   );
   return (
