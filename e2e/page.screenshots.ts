@@ -132,6 +132,21 @@ test('a page without its image', async ({ app, page }) => {
   await captureScreen(page, 'page-image-error');
 });
 
+test('a read-only page', async ({ app, devApi, page }) => {
+  const phone = await launchOnPage(app, TEXT);
+  await expect(app.getText('What we read')).toBeVisible();
+  await devApi.setEntitlementStatus(phone.sessionToken, 'expired');
+  await page.goto('/');
+  await app.pressButton('Read your journal');
+  await app.pressButton('Journal');
+  await captureScreen(page, 'journal-read-only');
+  await app.getText('Wednesday 6').click();
+  await app.pressButton('Page 1');
+  await captureScreen(page, 'page-read-only');
+  await app.pressButton('Edit text');
+  await expect(page).toHaveURL(/paywall/);
+});
+
 test('pending pages', async ({ app, devApi, page }) => {
   await app.launchSignedIn({
     path: '/pending',

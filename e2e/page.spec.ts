@@ -20,9 +20,12 @@ test('a page that mixes two languages lists both', async ({ app }) => {
 test('an edit of the text regenerates the mirror with a new time', async ({ app, page }) => {
   await app.launchSignedIn({
     path: '/day/2027-01-06',
-    prepareJournal: (phone) => phone.addPage('Walked to the river before anyone was up.'),
+    async prepareJournal(phone) {
+      phone.dependencies.clock.setTime(new Date('2027-01-06T09:00:00+01:00'));
+      await phone.addPage('Walked to the river before anyone was up.');
+    },
   });
-  await expect(app.getText(/^Reflected today at 12:/)).toBeVisible();
+  await expect(app.getText(/^Reflected today at 09:/)).toBeVisible();
   await app.setTime(new Date('2027-01-06T15:00:00+01:00'));
 
   await app.pressButton('Page 1');
