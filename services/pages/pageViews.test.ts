@@ -4,7 +4,7 @@ import { createPhone, createSecondPhone, TODAY } from '@/test/phones';
 import { enqueueJob } from '../jobs/jobQueue';
 import { changeEntryDate, dismissRejectedDate } from './pageActions';
 import { countPendingPages, listPendingPages } from './pageViews';
-import { retryStalledPages } from './reprocessPage';
+import { retryStalledPages } from './reprocessing';
 
 const listStates = async ({ journal }) =>
   (await listPendingPages(journal)).map(({ state }) => state);
