@@ -37,7 +37,7 @@ export const billing = {
   results: {
     cancelled: 'You cancelled, so nothing has changed.',
     unavailable:
-      'Subscriptions cannot be bought here at the moment. If your access has been extended, choose Restore.',
+      'Subscriptions cannot be bought here at the moment. To ask for more time, reply to your sign-in e-mail. Once it is granted, choose Restore.',
     nothingToRestore: 'There is no active subscription to restore for this account.',
     restored: 'Your subscription is up to date.',
     failedTitle: 'That did not go through',
