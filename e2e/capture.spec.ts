@@ -119,21 +119,17 @@ test('the same photo is rejected the second time', async ({ app }) => {
   await expect(app.getText('This page is already in your journal')).toBeVisible();
 });
 
-test('two photos added offline wait across a reload, and then upload', async ({
-  app,
-  page,
-  server,
-}) => {
+test('two photos added offline wait across a reload, and then upload', async ({ app, page }) => {
   const phone = await app.launchSignedIn({ path: '/add' });
   await app.pressButton('I understand');
-  await page.route(`${server.url}/**`, (route) => route.abort('internetdisconnected'));
+  await app.setIsOnline(false);
   await pickPhotos(app, await createJpeg(60, 80), await createJpeg(70, 80));
   await app.pressButton('Add 2 pages');
   await expect(app.getText('Offline — 2 pages waiting')).toBeVisible();
 
   await page.reload();
   await expect(app.getText('Offline — 2 pages waiting')).toBeVisible();
-  await page.unrouteAll();
+  await app.setIsOnline(true);
 
   expect(await waitForUploads(phone, 2)).toMatchObject([{ width: 60 }, { width: 70 }]);
 });

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useAccess, useIsOnline } from '@/hooks/useJournal';
 import { translate } from '@/locales';
+import { TabletSection } from '../sources/TabletSection';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Header } from '../ui/Header';
@@ -56,6 +57,7 @@ export function AddPageScreen({ isBusy, error, onOpenSource }: Props): ReactNode
           {translate('capture.offline')}
         </Text>
       )}
+      <TabletSection />
       <ProcessingNoticeSheet />
     </Screen>
   );

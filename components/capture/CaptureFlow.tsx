@@ -10,6 +10,7 @@ import { useToday } from '@/hooks/useToday';
 import { translate } from '@/locales';
 import type { PickedFile } from '@/services/imports/filePicker';
 import type { DateChoice } from '@/services/imports/saveDraft';
+import { trackSystemDialog } from '@/services/lock/systemDialogs';
 import { isEntryDate, type IsoDate } from '@/utils/dates';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { navigateBack } from '../ui/Header';
@@ -52,7 +53,8 @@ export function CaptureFlow(): ReactNode {
 
   async function openSource(source: PageSource): Promise<void> {
     if (source === 'camera') {
-      setCameraState((await requestCameraPermission()).granted ? 'open' : 'denied');
+      const { granted } = await trackSystemDialog(requestCameraPermission());
+      setCameraState(granted ? 'open' : 'denied');
       return;
     }
     setCameraState('closed');

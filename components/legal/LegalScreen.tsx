@@ -1,8 +1,9 @@
-import { router, useNavigation } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/constants/theme';
+import { useAppPhase } from '@/hooks/useAppPhase';
 import { translate } from '@/locales';
+import { leavePublicRoute } from '../shell/initialRoute';
 import { Header } from '../ui/Header';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
@@ -13,13 +14,8 @@ interface Props {
 }
 
 export function LegalScreen({ documentName, children }: Props): ReactNode {
-  const navigation = useNavigation();
-
-  // A link can open this screen in a phase that has no Home. The phase's first route replaces it.
-  function leaveScreen(): void {
-    if (router.canGoBack()) router.back();
-    else router.replace(`/${navigation.getState()?.routeNames[0] ?? ''}`);
-  }
+  const phase = useAppPhase();
+  const leaveScreen = (): void => leavePublicRoute(phase);
 
   return (
     <Screen

@@ -6,9 +6,6 @@ import { AppLock } from '@/services/lock/appLock';
 import { updateReminder } from '@/services/reminder/reminder';
 import { createPhone, createSignedOutPhone, renderApp } from '@/test/jest/renderApp';
 
-// StatusBar passes a fake timer to the real `clearImmediate`, which stalls Node's later immediates.
-jest.mock('expo-status-bar', () => ({ StatusBar: () => null }));
-
 async function pressText(text) {
   fireEvent.press(await screen.findByText(text));
 }

@@ -2,9 +2,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createPhone, renderApp } from '@/test/jest/renderApp';
 import { TestTablet } from '@/test/TestTablet';
 
-// StatusBar clears a fake timer with the real `clearImmediate`, which stalls the later tests.
-jest.mock('expo-status-bar', () => ({ StatusBar: () => null }));
-
 async function pressButton(name) {
   fireEvent.press(await screen.findByRole('button', { name }));
 }

@@ -74,16 +74,13 @@ export class BrowserApp {
     await this.page.goto(`/auth/open?token=${mail.token}`);
   }
 
-  /** Takes the app offline. Its bundle stays available, as it does on a phone. */
+  /** Offline, only the server is unreachable: the app's bundle stays available, as on a phone. */
   async setIsOnline(isOnline: boolean) {
     const context = this.page.context();
-    const bundlePattern = `${new URL(this.page.url()).origin}/**`;
-    if (isOnline) await context.unroute(bundlePattern);
-    else
-      await context.route(bundlePattern, async (route) =>
-        route.fulfill({ response: await route.fetch() }),
-      );
-    await context.setOffline(!isOnline);
+    const apiPattern = `${this.apiUrl}/**`;
+    if (isOnline) await context.unroute(apiPattern);
+    else await context.route(apiPattern, (route) => route.abort('internetdisconnected'));
+    await this.page.evaluate(() => navigator.connection.dispatchEvent(new Event('change')));
   }
 
   /** Presses the control that opens a file picker, and picks `files`: `{ name, content }`. */

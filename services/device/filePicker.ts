@@ -9,6 +9,7 @@ import {
 import { Platform } from 'react-native';
 import { v4 as generateUuid } from 'uuid';
 import type { FilePicker, PickedFile } from '../imports/filePicker';
+import { trackSystemDialog } from '../lock/systemDialogs';
 import { createEmptyFile } from './temporaryFiles';
 
 /** The last type matches a file without an extension. */
@@ -26,25 +27,29 @@ async function moveToCache(uri: string): Promise<string> {
 
 export const filePicker: FilePicker = {
   async pickImages() {
-    const result = await launchImageLibraryAsync({
-      mediaTypes: 'images',
-      allowsMultipleSelection: true,
-      orderedSelection: true,
-      // With these two options, both platforms copy the file instead of encoding it again.
-      quality: 1,
-      preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
-    });
+    const result = await trackSystemDialog(
+      launchImageLibraryAsync({
+        mediaTypes: 'images',
+        allowsMultipleSelection: true,
+        orderedSelection: true,
+        // With these two options, both platforms copy the file instead of encoding it again.
+        quality: 1,
+        preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
+      }),
+    );
     return listPickedImages(result);
   },
 
   async pickDocuments() {
     // iOS makes its own copy outside the cache directory, which the module would leave behind.
     const hasSystemCopy = Platform.OS === 'ios';
-    const { assets } = await getDocumentAsync({
-      type: DOCUMENT_TYPES,
-      multiple: true,
-      copyToCacheDirectory: !hasSystemCopy,
-    });
+    const { assets } = await trackSystemDialog(
+      getDocumentAsync({
+        type: DOCUMENT_TYPES,
+        multiple: true,
+        copyToCacheDirectory: !hasSystemCopy,
+      }),
+    );
     return Promise.all(
       (assets ?? []).map(async ({ uri, name }) => ({
         uri: hasSystemCopy ? await moveToCache(uri) : uri,

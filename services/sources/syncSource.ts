@@ -7,7 +7,7 @@ import { AppError } from '../errors';
 import type { JobDefinition, Postponement } from '../jobs/jobDefinition';
 import { enqueueJob } from '../jobs/jobQueue';
 import type { Journal, Store } from '../journal/types';
-import { isProcessingNoticeAccepted } from '../settings/processingNotice';
+import { hasProcessingConsent } from '../settings/processingNotice';
 import { sendCloudRequest } from './cloudRequest';
 import { getTabletEntryDate, importTabletPage } from './importTabletPage';
 import { deleteLocalState, getStoredCursor, readSyncState, updateSyncState } from './localState';
@@ -30,7 +30,7 @@ export const syncSourceJob: JobDefinition = {
     if (source === null) {
       return journal.runSilentTransaction((transaction) => deleteLocalState(transaction, kind));
     }
-    if (!canSync(source) || !(await isProcessingNoticeAccepted(journal))) return;
+    if (!canSync(source) || !(await hasProcessingConsent(journal))) return;
 
     const runAt = new Date((await readSyncState(journal, kind)).rateLimitedUntil);
     if (runAt > journal.dependencies.clock.getCurrentTime()) return { runAt };
