@@ -13,10 +13,7 @@ export function ProseNotice({
 }): ReactNode {
   if (status === 'current' || status === 'generating' || status === 'belowThreshold') return null;
   return (
-    <Notice
-      icon="time-outline"
-      message={translate(`reports.statuses.${status}`, { cause: describeFailure(job) })}
-    >
+    <Notice message={translate(`reports.statuses.${status}`, { cause: describeFailure(job) })}>
       {hasStatusAction(status) && <StatusAction status={status} period={period} />}
     </Notice>
   );

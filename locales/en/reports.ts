@@ -14,8 +14,8 @@ export const reports = {
   month: {
     title: 'Month',
     threshold: {
-      title: 'Write on five days to see your month',
-      message: 'Five days are enough to show what is changing.',
+      title: 'Write on five days to see growth',
+      message: 'With five days to look across, you can see what is changing.',
     },
     energyTrend: 'Energy trend',
     comparison: 'Compared with %{month}',
