@@ -26,7 +26,7 @@ export const reflectDayJob: JobDefinition = {
   requirement: 'entitlement',
   retriesIndefinitely: false,
   waitsForAll: ['pull', 'deletePage', 'pushPage'],
-  waitsForSameDates: ['renderPdf', 'uploadPage', 'recognizePage', 'checkPeriod'],
+  waitsForSameDates: ['renderPdf', 'syncSource', 'uploadPage', 'recognizePage', 'checkPeriod'],
 
   async run(journal, job) {
     const period = parseRecordKey<'dailyMirror'>(job.targetId);

@@ -25,7 +25,14 @@ export const reflectReportJob: JobDefinition = {
   requirement: 'entitlement',
   retriesIndefinitely: false,
   waitsForAll: ['pull', 'deletePage', 'pushPage', 'pushRecord'],
-  waitsForSameDates: ['renderPdf', 'uploadPage', 'recognizePage', 'checkPeriod', 'reflectDay'],
+  waitsForSameDates: [
+    'renderPdf',
+    'syncSource',
+    'uploadPage',
+    'recognizePage',
+    'checkPeriod',
+    'reflectDay',
+  ],
 
   async run(journal, job) {
     const period = parseRecordKey<ReportKind>(job.targetId);

@@ -10,6 +10,7 @@ import {
 } from '@/test/tablets';
 import { listPages, listTexts } from '@/test/TestTablet';
 import { AppError } from '../errors';
+import { listJobs } from '../jobs/jobQueue';
 import { getDayPeriod } from '../reflections/periods';
 import { readReflection } from '../reflections/reflectionRecords';
 import { changeSelection, disconnectSource } from './sourceActions';
@@ -136,6 +137,21 @@ describe('a tablet sync', () => {
       progress: null,
       lastSync: { importedPageCount: 11 },
     });
+  });
+
+  it('generates the mirror of a date once when its pages span two batches', async () => {
+    const { phone, tablet } = await createTablet('remarkable');
+    for (let index = 0; index < REMARKABLE_BATCH_SIZE; index += 1) await tablet.addPage(FIRST_TEXT);
+    const listPageJobs = () =>
+      listJobs(phone.journal, ['uploadPage', 'recognizePage', 'pushPage', 'checkPeriod']);
+    interceptRequests(phone, PULL_PATTERN, async (_request, forwardRequest) => {
+      await expect.poll(listPageJobs, { timeout: 60_000 }).toEqual([]);
+      return forwardRequest();
+    });
+
+    await tablet.connectAndSync(phone);
+
+    expect((await phone.devApi.getModelStatus()).requestCounts.day_reflection).toBe(1);
   });
 
   it('discards a batch that arrives after the tablet was disconnected', async () => {
