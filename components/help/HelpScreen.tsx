@@ -3,8 +3,10 @@ import { openURL } from 'expo-linking';
 import { useLocales } from 'expo-localization';
 import type { ReactNode } from 'react';
 import { HELPLINE_DIRECTORY_URL, HELPLINES } from '@/constants/helplines';
+import { useAppPhase } from '@/hooks/useAppPhase';
 import { translate } from '@/locales';
 import { Button } from '../ui/Button';
+import { leavePublicRoute } from '../shell/initialRoute';
 import { Header } from '../ui/Header';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
@@ -18,12 +20,15 @@ import { createPhoneUrl } from './phoneUrl';
 
 /** Uses no journal, session or network, so it opens in every phase of the app. */
 export function HelpScreen(): ReactNode {
+  const phase = useAppPhase();
   const [{ regionCode }] = useLocales();
   const localHelpline = HELPLINES.find(({ countryCode }) => countryCode === regionCode);
   const link = useMutation({ mutationFn: (url: string) => openURL(url) });
 
   return (
-    <Screen header={<Header title={translate('help.title')} />}>
+    <Screen
+      header={<Header title={translate('help.title')} onBack={() => leavePublicRoute(phase)} />}
+    >
       <Text variant="title" role="heading">
         {translate('help.heading')}
       </Text>

@@ -167,11 +167,11 @@ describe('a tablet sync', () => {
     expect(await listPages(phone)).toEqual([]);
   });
 
-  it('sends nothing from a phone that has not accepted the processing notice', async () => {
+  it('syncs on a restored phone without showing the processing notice again', async () => {
     const { phone } = await createSyncedTablet('supernote');
 
     const secondPhone = await createSecondPhone(phone);
 
-    expect(countPulls(secondPhone)).toBe(0);
+    expect(countPulls(secondPhone)).toBe(1);
   });
 });
