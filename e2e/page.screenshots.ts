@@ -15,7 +15,7 @@ const MIXED_TEXT =
 /** The browser has no on-screen keyboard, so the viewport shrinks to what one would leave. */
 async function captureAboveKeyboard(page, name) {
   await page.setViewportSize({ width: 320, height: 376 });
-  await page.getByLabel('Zoom out').click();
+  await expect(page.getByLabel('Zoom out')).toBeHidden();
   await page.screenshot({ path: `screenshots/320/${name}-keyboard.png` });
   await page.setViewportSize({ width: 390, height: 844 });
 }

@@ -53,7 +53,7 @@ describe('Page Detail', () => {
 
     await pressButton('Enlarge the page');
 
-    expect(await screen.findByRole('button', { name: 'Zoom in' })).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Your handwritten page')).toBeOnTheScreen();
   });
 
   it('moves to the next page of the day', async () => {

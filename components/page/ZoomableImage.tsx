@@ -10,6 +10,8 @@ import { IconButton } from '../ui/IconButton';
 
 const BUTTON_ZOOM_FACTOR = 1.6;
 const DOUBLE_TAP_ZOOM_FACTOR = 2.5;
+/** In a shorter viewport, as above a keyboard, the buttons would cover the handwriting. */
+const MIN_HEIGHT_FOR_BUTTONS = 200;
 /** A4, until the image has loaded. */
 const DEFAULT_ASPECT_RATIO = Math.SQRT1_2;
 
@@ -71,20 +73,22 @@ export function ZoomableImage({ uri }: { uri: string }): ReactNode {
           </Animated.View>
         </View>
       </GestureDetector>
-      <View style={styles.buttons}>
-        <IconButton
-          icon="remove"
-          color="white"
-          label={translate('page.image.zoomOut')}
-          onPress={() => scaleBy(1 / BUTTON_ZOOM_FACTOR, width / 2, height / 2)}
-        />
-        <IconButton
-          icon="add"
-          color="white"
-          label={translate('page.image.zoomIn')}
-          onPress={() => scaleBy(BUTTON_ZOOM_FACTOR, width / 2, height / 2)}
-        />
-      </View>
+      {height >= MIN_HEIGHT_FOR_BUTTONS && (
+        <View style={styles.buttons}>
+          <IconButton
+            icon="remove"
+            color="white"
+            label={translate('page.image.zoomOut')}
+            onPress={() => scaleBy(1 / BUTTON_ZOOM_FACTOR, width / 2, height / 2)}
+          />
+          <IconButton
+            icon="add"
+            color="white"
+            label={translate('page.image.zoomIn')}
+            onPress={() => scaleBy(BUTTON_ZOOM_FACTOR, width / 2, height / 2)}
+          />
+        </View>
+      )}
     </>
   );
 }
