@@ -1,20 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { readPageDetails, type PageDetails } from '@/services/pages/pageDetails';
-import {
-  countPendingPages,
-  listPagesOfDate,
-  listPendingPages,
-  type PageSummary,
-} from '@/services/pages/pageViews';
-import type { IsoDate } from '@/utils/dates';
+import { countPendingPages, listPendingPages, type PageSummary } from '@/services/pages/pageViews';
 import { useJournalQuery } from './useJournalQuery';
 
 export function usePage(pageId: string): UseQueryResult<PageDetails | null> {
   return useJournalQuery(['page', pageId], (journal) => readPageDetails(journal, pageId));
-}
-
-export function usePagesOfDate(date: IsoDate): UseQueryResult<PageSummary[]> {
-  return useJournalQuery(['pagesOfDate', date], (journal) => listPagesOfDate(journal, date));
 }
 
 export function usePendingPages(): UseQueryResult<PageSummary[]> {
