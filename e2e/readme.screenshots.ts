@@ -31,5 +31,7 @@ test('the README screens with the sample journal', async ({ app, page }) => {
   await page.goto('/month');
   await captureWhenVisible('month', /The wires were being kept/);
   await page.goto('/journal');
+  // Thumbnails download after their rows appear.
+  await expect(page.locator('img[src^="data:image/jpeg"]').nth(5)).toBeAttached();
   await captureWhenVisible('journal', /Saturday 30/);
 });

@@ -21,6 +21,7 @@ export function DevMenuSheet(): ReactNode {
   const session = useSession();
   const state = useSessionState();
   const journal = state.status === 'ready' ? state.journal : null;
+  const isSignedOut = state.status === 'signedOut' || state.status === 'awaitingMail';
   const devApi = new DevApi(session.dependencies.apiUrl);
   const [isOpen, setIsOpen] = useState(false);
   const [progress, setProgress] = useState<SampleProgress | null>(null);
@@ -32,9 +33,7 @@ export function DevMenuSheet(): ReactNode {
   });
 
   if (!isOpen) {
-    return (
-      <MenuHandle isProminent={state.status === 'signedOut'} onPress={() => setIsOpen(true)} />
-    );
+    return <MenuHandle isProminent={isSignedOut} onPress={() => setIsOpen(true)} />;
   }
 
   return (
@@ -61,11 +60,7 @@ export function DevMenuSheet(): ReactNode {
               onPress={() => action.mutate(() => addSamplePage(journal, devApi))}
             />
           )}
-          <MailRows
-            devApi={devApi}
-            isSignedOut={state.status === 'signedOut'}
-            onLinkOpened={closeMenu}
-          />
+          <MailRows devApi={devApi} isSignedOut={isSignedOut} onLinkOpened={closeMenu} />
           <ModelNotice devApi={devApi} />
           {journal && <BillingMenuSection journal={journal} />}
           {journal && <SourcesMenuSection />}

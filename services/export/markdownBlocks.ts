@@ -2,7 +2,7 @@ import type { Statement } from '../reflections/schemas';
 import { escapeMarkdown } from './escapeText';
 
 /** Skips empty blocks. */
-export function joinBlocks(blocks: string[]): string {
+function joinBlocks(blocks: string[]): string {
   return blocks.filter(Boolean).join('\n\n');
 }
 
