@@ -4,6 +4,7 @@ import { StyleSheet, View, type ScrollView } from 'react-native';
 import { translate } from '@/locales';
 import type { PageDetails } from '@/services/pages/pageDetails';
 import { openDay } from '../mirror/openDay';
+import { ChangedInkNotice } from '../sources/ChangedInkNotice';
 import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
 import { DateSuggestion } from './DateSuggestion';
@@ -49,6 +50,7 @@ function PageContent({ page, quote }: { page: PageDetails; quote: string }): Rea
           <PagePager page={page} />
         </View>
         <PageStateNotice page={page} />
+        <ChangedInkNotice pageId={page.id} />
         <TranscriptNotices page={page} />
         <DateSuggestion page={page} />
         <TranscriptSection page={page} quote={quote} scrollTarget={{ scrollViewRef, contentRef }} />
