@@ -8,6 +8,6 @@ module.exports = (context) => {
     platforms: [...config.platforms, 'web'],
     ios: { ...config.ios, bundleIdentifier: `${config.ios.bundleIdentifier}.dev` },
     android: { ...config.android, package: `${config.android.package}.dev` },
-    web: { output: 'single', favicon: config.icon },
+    web: { output: 'single' },
   };
 };
