@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { AppState, StyleSheet, View } from 'react-native';
+import { AppState, Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppLockContext } from '@/hooks/useAppLock';
 import { useIsAccountAbsent } from '@/hooks/useIsAccountAbsent';
@@ -22,7 +22,9 @@ export function AppLockGate({ children }: { children: ReactNode }): ReactNode {
     appLock.start().catch(reportError);
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'inactive') appLock.handleInactive();
-      if (appState === 'background') appLock.handleBackground();
+      if (appState === 'background') {
+        appLock.handleBackground({ canBeSystemDialog: Platform.OS === 'android' });
+      }
       if (appState === 'active') appLock.handleForeground().catch(reportError);
     });
     return () => subscription.remove();
@@ -43,10 +45,9 @@ export function AppLockGate({ children }: { children: ReactNode }): ReactNode {
       </View>
       {isHidden && (
         <View style={StyleSheet.absoluteFill}>
-          {status === 'locked' ? (
+          {status === 'loading' && <LaunchScreen />}
+          {status === 'locked' && (
             <LockScreen onUnlock={() => void appLock.requestUnlock().catch(reportError)} />
-          ) : (
-            <LaunchScreen />
           )}
         </View>
       )}

@@ -120,6 +120,17 @@ describe('on app state changes', () => {
     expect(appLock.status.getState()).toBe(status);
   });
 
+  it('locks when iOS sends the app to the background with a picker open', async () => {
+    const appLock = await createUnlockedLock();
+    await trackSystemDialog(
+      Promise.resolve().then(() => appLock.handleBackground({ canBeSystemDialog: false })),
+    );
+
+    await appLock.handleForeground();
+
+    expect(appLock.status.getState()).toBe('locked');
+  });
+
   it('does not prompt while it is disabled', async () => {
     const appLock = await launchApp();
 

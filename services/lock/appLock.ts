@@ -65,10 +65,11 @@ export class AppLock {
       this.status.setState('covered');
   }
 
-  handleBackground(): void {
+  /** `canBeSystemDialog` is false on iOS, which shows pickers and share sheets inside the app. */
+  handleBackground({ canBeSystemDialog = true } = {}): void {
     const status = this.status.getState();
     if (status === 'loading' || status === 'disabled') return;
-    const isForSystemDialog = isSystemDialogOpen();
+    const isForSystemDialog = canBeSystemDialog && isSystemDialogOpen();
     this.absence = { startTimeMs: this.getCurrentTimeMs(), isForSystemDialog };
     if (status !== 'locked') this.status.setState(isForSystemDialog ? 'covered' : 'locked');
   }
