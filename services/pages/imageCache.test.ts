@@ -168,3 +168,17 @@ describe('a full disk', () => {
     expect(await loadImage(secondPhone, pageId)).toEqual(await createSmallImage('photo'));
   });
 });
+
+describe('a download with a truncated body', () => {
+  it('is repeated', async () => {
+    const firstPhone = await createPhone();
+    const pageId = await addProcessedPage(firstPhone, 'Walked to the river.');
+    const phone = await createSecondPhone(firstPhone);
+    phone.network.interceptor = async (_request, forwardRequest) => {
+      phone.network.interceptor = null;
+      return new Response((await (await forwardRequest()).arrayBuffer()).slice(0, 100));
+    };
+
+    expect(await loadImage(phone, pageId)).toEqual(await loadImage(firstPhone, pageId));
+  });
+});

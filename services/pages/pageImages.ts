@@ -64,15 +64,20 @@ export async function loadPageImage(
   variant: ImageVariant,
   { cachesDownload = true, signal }: { cachesDownload?: boolean; signal?: AbortSignal } = {},
 ): Promise<Uint8Array> {
-  const { imageCipher } = journal.dependencies;
   const localEnvelope = await readEncryptedImage(journal, page, variant);
-  const envelope = localEnvelope ?? (await downloadImage(journal, page.id, variant, signal));
-  const jpeg = await decryptFile(
-    imageCipher,
-    journal.keys,
-    { kind: variant, id: page.id },
-    envelope,
-  );
+
+  async function readImage(): Promise<{ envelope: Uint8Array; jpeg: Uint8Array }> {
+    const envelope = localEnvelope ?? (await downloadImage(journal, page.id, variant, signal));
+    const name = { kind: variant, id: page.id };
+    const jpeg = await decryptFile(journal.dependencies.imageCipher, journal.keys, name, envelope);
+    return { envelope, jpeg };
+  }
+
+  const { envelope, jpeg } = await readImage().catch((error: unknown) => {
+    // On Android, an interrupted download resolves with a truncated body instead of rejecting.
+    if (!localEnvelope && getErrorCode(error) === 'unreadable_record') return readImage();
+    throw error;
+  });
   if (jpeg.length === 0) throw new AppError('not_found', `The image of page ${page.id} is lost`);
   if (!cachesDownload) return jpeg;
 

@@ -73,10 +73,16 @@ async function hasServerFile(
   id: string,
   variant: ImageVariant,
 ): Promise<boolean> {
-  const options = { params: { path: { id } }, parseAs: 'stream' } as const;
+  // On a phone, cancelling an unread body stream does not stop the transfer.
+  const controller = new AbortController();
+  const options = {
+    params: { path: { id } },
+    parseAs: 'stream',
+    signal: controller.signal,
+  } as const;
   try {
-    const body = await readResponse(api.GET(`/pages/{id}/${variant}`, options));
-    await body?.cancel();
+    await readResponse(api.GET(`/pages/{id}/${variant}`, options));
+    controller.abort();
     return true;
   } catch (error) {
     if (getErrorCode(error) === 'not_found') return false;
