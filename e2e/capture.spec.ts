@@ -133,3 +133,17 @@ test('two photos added offline wait across a reload, and then upload', async ({ 
 
   expect(await waitForUploads(phone, 2)).toMatchObject([{ width: 60 }, { width: 70 }]);
 });
+
+test('a photo in Review survives the end of the trial', async ({ app, devApi }) => {
+  const phone = await app.launchSignedIn({ path: '/add' });
+  await app.pressButton('I understand');
+  await pickPhotos(app, await createJpeg(60, 80));
+  await app.setIsOnline(false);
+  await expect(app.getText('Offline')).toBeVisible();
+
+  await devApi.setEntitlementStatus(phone.sessionToken, 'expired');
+  await app.setIsOnline(true);
+
+  await expect(app.getText('Read-only')).toBeVisible();
+  await expect(app.getText('Add 1 page')).toBeVisible();
+});

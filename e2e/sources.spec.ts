@@ -51,13 +51,15 @@ for (const [kind, logIn] of Object.entries(LOGIN_STEPS)) {
     await test.step('revoke and reconnect', async () => {
       await tablet.revokeCredentials();
       await app.pressButton('Sync now');
+      await app.pressButton('Back');
+      await app.pressButton('Back');
+      await app.pressButton(new RegExp(`^Reconnect ${kind}`, 'i'));
       await app.pressButton('Reconnect');
       await logIn(app, login);
       await expect(app.getText('Nothing was new.')).toBeVisible();
     });
 
     await test.step('the mirror leads to the page with its new ink', async () => {
-      await app.pressButton('Back');
       await app.pressButton('Back');
       await app.getText('Read your mirror').click();
       await app.getText('A question for your next page').click();

@@ -13,7 +13,7 @@ import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
-import { Introduction } from './Introduction';
+import { Introduction } from '../ui/Introduction';
 import { StoreSubscriptionNotice } from './StoreSubscriptionNotice';
 
 export function DeleteAccountScreen(): ReactNode {

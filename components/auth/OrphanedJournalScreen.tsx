@@ -3,7 +3,7 @@ import { useSession, useSessionState } from '@/hooks/useSession';
 import { translate } from '@/locales';
 import { eraseLocalAccount } from '@/services/auth/sessionLifecycle';
 import { ExportPanel } from '../export/ExportPanel';
-import { StepHeading } from '../keys/StepHeading';
+import { Introduction } from '../ui/Introduction';
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Screen } from '../ui/Screen';
@@ -17,7 +17,7 @@ export function OrphanedJournalScreen(): ReactNode {
 
   return (
     <Screen>
-      <StepHeading
+      <Introduction
         label={translate('auth.orphanedJournal.label')}
         title={translate('auth.orphanedJournal.title')}
         message={translate('auth.orphanedJournal.message', { email: state.account.user.email })}

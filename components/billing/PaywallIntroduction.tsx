@@ -6,7 +6,7 @@ import { translate } from '@/locales';
 import type { PaywallReason } from '@/services/billing/purchases';
 import { EmptyState } from '../ui/EmptyState';
 import { Text } from '../ui/Text';
-import { BenefitRow } from './BenefitRow';
+import { FeatureRow } from '../ui/FeatureRow';
 
 /** In a shorter window, the list of benefits would push the plans out of view. */
 const MIN_HEIGHT_FOR_BENEFITS = 740;
@@ -42,7 +42,7 @@ export function PaywallIntroduction({ reason }: { reason: PaywallReason }): Reac
       {!isCompact && (
         <View style={styles.benefits}>
           {BENEFITS.map(({ key, icon }) => (
-            <BenefitRow
+            <FeatureRow
               key={key}
               icon={icon}
               title={translate(`billing.benefits.${key}.title`)}

@@ -8,7 +8,7 @@ import { startReadOnlyBrowsing } from '@/services/billing/access';
 import type { Plan } from '@/services/billing/billing';
 import { getPaywallReason } from '@/services/billing/purchases';
 import { Button } from '../ui/Button';
-import { navigateBack } from '../ui/Header';
+import { navigateBack } from '../ui/navigateBack';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { PaywallIntroduction } from './PaywallIntroduction';

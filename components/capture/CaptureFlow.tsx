@@ -2,6 +2,7 @@ import { useCameraPermissions } from 'expo-camera';
 import { router, useLocalSearchParams } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState, type ReactNode } from 'react';
+import { useDeferredPaywall } from '@/hooks/useDeferredPaywall';
 import { useDraftBatch } from '@/hooks/useDraftBatch';
 import { useJournalMutation } from '@/hooks/useJournalQuery';
 import { useRecoveredImages } from '@/hooks/useRecoveredImages';
@@ -13,7 +14,7 @@ import type { DateChoice } from '@/services/imports/saveDraft';
 import { trackSystemDialog } from '@/services/lock/systemDialogs';
 import { isEntryDate, type IsoDate } from '@/utils/dates';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
-import { navigateBack } from '../ui/Header';
+import { navigateBack } from '../ui/navigateBack';
 import { AddPageScreen } from './AddPageScreen';
 import { CameraDeniedSheet } from './CameraDeniedSheet';
 import { CameraScreen } from './CameraScreen';
@@ -42,6 +43,7 @@ export function CaptureFlow(): ReactNode {
   const isSaved = !hasDrafts && savedCount > 0;
   const isFinished = isSaved && saving.data?.rejections.length === 0;
 
+  useDeferredPaywall();
   useRecoveredImages(openFiles);
   useEffect(() => {
     if (isFinished) navigateToSavedPages(dateChoice, initialDate);

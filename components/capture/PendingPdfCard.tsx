@@ -26,7 +26,7 @@ import { Text } from '../ui/Text';
 export function PendingPdfCard({ pdf }: { pdf: QueuedPdf }): ReactNode {
   const today = useToday();
   const { isEntitled } = useAccess();
-  const statusText = useStatusText(pdf.job);
+  const statusText = usePdfStatusText(pdf.job);
   const retry = useJournalMutation(retryQueuedPdf);
   const removal = useJournalMutation(deleteQueuedPdf);
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
@@ -81,7 +81,7 @@ export function PendingPdfCard({ pdf }: { pdf: QueuedPdf }): ReactNode {
   );
 }
 
-function useStatusText({ targetId, runAt, errorCode }: Job): string {
+function usePdfStatusText({ targetId, runAt, errorCode }: Job): string {
   const isOnline = useIsOnline();
   const { isEntitled } = useAccess();
   const isRunning = useStore(useJournal().jobRunner.state, ({ runningJobs }) =>

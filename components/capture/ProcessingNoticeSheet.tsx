@@ -3,20 +3,17 @@ import type { ReactNode } from 'react';
 import { useSettings } from '@/hooks/useJournal';
 import { useJournalMutation, useJournalQuery } from '@/hooks/useJournalQuery';
 import { translate } from '@/locales';
-import {
-  acceptProcessingNotice,
-  isProcessingNoticeAccepted,
-} from '@/services/settings/processingNotice';
+import { acceptProcessingNotice, hasProcessingConsent } from '@/services/settings/processingNotice';
 import { getLanguageName } from '@/utils/languages';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
-import { navigateBack } from '../ui/Header';
+import { navigateBack } from '../ui/navigateBack';
 import { ListRow } from '../ui/ListRow';
 
 /** Covers a screen from which pages can be sent, until the user has accepted it once. */
 export function ProcessingNoticeSheet(): ReactNode {
   const isFocused = useIsFocused();
   const { languages } = useSettings();
-  const { data: isAccepted } = useJournalQuery(['processingNotice'], isProcessingNoticeAccepted);
+  const { data: isAccepted } = useJournalQuery(['processingNotice'], hasProcessingConsent);
   const acceptance = useJournalMutation(acceptProcessingNotice);
   return (
     <ConfirmSheet

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '@/constants/theme';
 import { translate } from '@/locales';
 import { AppError } from '@/services/errors';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { describeError } from '../ui/errorText';
-import { Icon } from '../ui/Icon';
+import { FeatureRow } from '../ui/FeatureRow';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 
@@ -39,15 +39,12 @@ export function ExportOffer({ isOnline, error, onStart }: Props): ReactNode {
       ) : (
         <Card style={styles.contents}>
           {CONTENTS.map(({ name, icon }) => (
-            <View key={name} style={styles.row}>
-              <Icon name={icon} />
-              <View style={styles.texts}>
-                <Text isStrong>{translate(`account.export.${name}.title`)}</Text>
-                <Text variant="bodySmall" color="textSecondary">
-                  {translate(`account.export.${name}.detail`)}
-                </Text>
-              </View>
-            </View>
+            <FeatureRow
+              key={name}
+              icon={icon}
+              title={translate(`account.export.${name}.title`)}
+              text={translate(`account.export.${name}.detail`)}
+            />
           ))}
         </Card>
       )}
@@ -67,6 +64,4 @@ export function ExportOffer({ isOnline, error, onStart }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   contents: { gap: spacing.md, paddingVertical: 20 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 14 },
-  texts: { flex: 1 },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useJournal } from '@/hooks/useJournal';
 import { translate } from '@/locales';
-import { Introduction } from '../account/Introduction';
+import { Introduction } from '../ui/Introduction';
 import { Header } from '../ui/Header';
 import { Screen } from '../ui/Screen';
 import { ExportPanel } from './ExportPanel';

@@ -17,21 +17,33 @@ import { Shortcuts } from './Shortcuts';
 import { TodayPagesRow } from './TodayPagesRow';
 
 export function HomeContent({ view }: { view: HomeView }): ReactNode {
-  const { today } = view;
+  const { today, sources } = view;
+  const hasSource = sources.some(({ status }) => status !== 'disconnected');
+  const rejectedSources = sources.filter(({ status }) => status === 'error');
   useMirrorHaptic(today);
   return (
     <FadeInView style={styles.content}>
       {today.reflection?.hasCrisisIndicators && <CareCard />}
+      {rejectedSources.map(({ kind }) => (
+        <ListRow
+          key={kind}
+          icon="tablet-portrait-outline"
+          title={translate('home.tablet.reconnect', { name: translate(`sources.names.${kind}`) })}
+          subtitle={translate('errors.source_unauthorized')}
+          subtitleColor="danger"
+          onPress={() => router.push(`/sources/${kind}`)}
+        />
+      ))}
       <TodayCard today={today} />
       <TodayPagesRow today={today} />
       <View style={styles.recentDays}>
         <Text variant="label" role="heading">
           {translate('home.recentDays')}
         </Text>
-        <MoodDots days={view.recentDays} />
+        <MoodDots days={view.recentDays} datesWithPages={view.datesWithPages} />
       </View>
       <Shortcuts />
-      {today.status === 'empty' && !view.hasSource && (
+      {today.status === 'empty' && !hasSource && (
         <ListRow
           icon="tablet-portrait-outline"
           title={translate('home.tablet.title')}

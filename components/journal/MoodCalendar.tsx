@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 import { getMoodColor } from '@/constants/theme';
 import { useJournalMonth } from '@/hooks/useJournalDays';
 import { useToday } from '@/hooks/useToday';
@@ -25,7 +24,6 @@ export function MoodCalendar({ month, onMonthChange }: Props): ReactNode {
   const [isChoosingMonth, setIsChoosingMonth] = useState(false);
 
   function openMonthPicker(): void {
-    Keyboard.dismiss();
     setIsChoosingMonth(true);
   }
 

@@ -11,7 +11,7 @@ import { encodeRecoveryPhrase } from '@/services/crypto/recoveryPhrase';
 import { Button } from '../ui/Button';
 import { ErrorNotice, Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
-import { StepHeading } from './StepHeading';
+import { Introduction } from '../ui/Introduction';
 import { WordChoice } from './WordChoice';
 
 export function KeyConfirmScreen(): ReactNode {
@@ -45,7 +45,7 @@ function PhraseChallenge({ words }: { words: string[] }): ReactNode {
 
   return (
     <Screen>
-      <StepHeading
+      <Introduction
         label={translate('keys.setup.step', { number: 2 })}
         title={translate('keys.setup.confirmTitle')}
         message={translate('keys.setup.confirmMessage')}

@@ -11,7 +11,7 @@ import { Button } from '../ui/Button';
 import { ErrorNotice, Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { PhraseField } from './PhraseField';
-import { StepHeading } from './StepHeading';
+import { Introduction } from '../ui/Introduction';
 
 export function KeyRestoreScreen(): ReactNode {
   const session = useSession();
@@ -37,7 +37,7 @@ export function KeyRestoreScreen(): ReactNode {
   if (state.status !== 'keyRestore') return null;
   return (
     <Screen scrollViewRef={scrollViewRef}>
-      <StepHeading
+      <Introduction
         label={translate('keys.restore.label')}
         title={translate('keys.restore.title')}
         message={translate('keys.restore.message', { email: state.account.user.email })}

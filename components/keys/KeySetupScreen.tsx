@@ -10,7 +10,7 @@ import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { PhraseGrid } from './PhraseGrid';
-import { StepHeading } from './StepHeading';
+import { Introduction } from '../ui/Introduction';
 
 /** The button scrolls with the content, so a small phone shows every word and the warning first. */
 export function KeySetupScreen(): ReactNode {
@@ -19,7 +19,7 @@ export function KeySetupScreen(): ReactNode {
 
   return (
     <Screen>
-      <StepHeading
+      <Introduction
         label={translate('keys.setup.step', { number: 1 })}
         title={translate('keys.setup.wordsTitle')}
         message={translate('keys.setup.wordsMessage')}

@@ -24,7 +24,7 @@ export function DayContent({ day }: { day: DayView }): ReactNode {
     <>
       <PeriodPager
         title={formatDateWithOptionalYear(period.id, 'weekdayDayMonth', today)}
-        subtitle={describeDay(day)}
+        subtitle={describeMirrorSource(day)}
         previousLabel={translate('mirror.previousDay')}
         nextLabel={translate('mirror.nextDay')}
         previousDate={day.previousDate}
@@ -64,7 +64,7 @@ function StaleMirrorNotice({ day: { status, period, job } }: { day: DayView }): 
   );
 }
 
-function describeDay({ reflection: mirror, status, pages }: DayView): string {
+function describeMirrorSource({ reflection: mirror, status, pages }: DayView): string {
   if (mirror && isInProgress(status)) return translate('mirror.updating');
   const sourcePageCount = mirror?.pageIds.length ?? 0;
   return sourcePageCount > 0

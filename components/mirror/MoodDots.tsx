@@ -11,8 +11,13 @@ import { useWeekRowMargin } from '../calendar/MonthGrid';
 import { Text } from '../ui/Text';
 import { openDay } from './openDay';
 
+interface Props {
+  days: CalendarDay[];
+  datesWithPages?: IsoDate[];
+}
+
 /** A row of days, each under the initial of its weekday. */
-export function MoodDots({ days }: { days: CalendarDay[] }): ReactNode {
+export function MoodDots({ days, datesWithPages }: Props): ReactNode {
   const today = useToday();
   const marginHorizontal = useWeekRowMargin();
   return (
@@ -22,7 +27,7 @@ export function MoodDots({ days }: { days: CalendarDay[] }): ReactNode {
           <Text variant="caption" color="textTertiary" isCentered aria-hidden>
             {formatDate(day.date, 'weekdayInitial')}
           </Text>
-          <MoodDot day={day} today={today} />
+          <MoodDot day={day} today={today} hasPages={datesWithPages?.includes(day.date)} />
         </View>
       ))}
     </View>
@@ -32,9 +37,11 @@ export function MoodDots({ days }: { days: CalendarDay[] }): ReactNode {
 export function MoodDot({
   day: { date, mirror },
   today,
+  hasPages,
 }: {
   day: CalendarDay;
   today: IsoDate;
+  hasPages?: boolean;
 }): ReactNode {
   return (
     <DayCircle
@@ -44,6 +51,7 @@ export function MoodDot({
         mood: mirror && translate(`mirror.moods.${mirror.moodLabel}`),
       })}
       fillColor={mirror ? getMoodColor(mirror.moodScore) : undefined}
+      hasPages={hasPages}
       isToday={date === today}
       isDisabled={date > today && !mirror}
       onPress={() => openDay(date)}

@@ -1,10 +1,9 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 import { translate } from '@/locales';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
-import { navigateBack } from '../ui/Header';
+import { navigateBack } from '../ui/navigateBack';
 
 interface Props {
   hasChanges: boolean;
@@ -18,7 +17,6 @@ export function DiscardGuard({ hasChanges, isFinished }: Props): ReactNode {
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(hasChanges && !isFinished, ({ data }) => {
-    Keyboard.dismiss();
     setBlockedAction(data.action);
   });
   useEffect(() => {

@@ -1,5 +1,6 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { useDeferredPaywall } from '@/hooks/useDeferredPaywall';
 import { useAccess } from '@/hooks/useJournal';
 import { usePage } from '@/hooks/usePages';
 import { UNREADABLE } from '@/services/crypto/envelope';
@@ -12,22 +13,24 @@ export interface EditorProps {
   transcript: Transcript;
 }
 
+interface Props {
+  requiresEntitlement?: boolean;
+  children: (props: EditorProps) => ReactNode;
+}
+
 /**
  * A `PageRoute` for a screen that changes the text. An open editor stays open when the subscription
  * lapses or the page is deleted, so typed text does not disappear.
  */
-export function EditorRoute({
-  children,
-}: {
-  children: (props: EditorProps) => ReactNode;
-}): ReactNode {
+export function EditorRoute({ requiresEntitlement = true, children }: Props): ReactNode {
+  useDeferredPaywall();
   const { id } = useLocalSearchParams();
   const { data: storedPage } = usePage(String(id));
   const [wasEntitled] = useState(useAccess().isEntitled);
   const [page, setPage] = useState(storedPage);
   if (storedPage && storedPage !== page) setPage(storedPage);
 
-  if (!wasEntitled) return <Redirect href="/paywall" />;
+  if (requiresEntitlement && !wasEntitled) return <Redirect href="/paywall" />;
   if (page && page.transcript !== UNREADABLE) {
     return children({ page, transcript: page.transcript ?? EMPTY_TRANSCRIPT });
   }

@@ -8,7 +8,7 @@ import { UNREADABLE } from '@/services/crypto/envelope';
 import { isStalled } from '@/services/pages/pageState';
 import type { Page } from '@/services/pages/pageViews';
 import { Button } from '../ui/Button';
-import { navigateBack } from '../ui/Header';
+import { navigateBack } from '../ui/navigateBack';
 import { ChangeDateButton } from './ChangeDateButton';
 import { DeletePageButton } from './DeletePageButton';
 import { ReprocessButton } from './ReprocessButton';

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useEntitlementGuard } from '@/hooks/useEntitlementGuard';
 import { translate } from '@/locales';
 import { UNREADABLE } from '@/services/crypto/envelope';
 import type { Page } from '@/services/pages/pageViews';
@@ -9,7 +8,6 @@ import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 
 export function TranscriptNotices({ page: { id, state, transcript } }: { page: Page }): ReactNode {
-  const runIfEntitled = useEntitlementGuard();
   if (transcript === null) return null;
   if (transcript === UNREADABLE) {
     return (
@@ -32,7 +30,7 @@ export function TranscriptNotices({ page: { id, state, transcript } }: { page: P
             label={translate('page.versions.compare')}
             variant="outline"
             isCompact
-            onPress={() => runIfEntitled(() => router.push(`/page/${id}/versions`))}
+            onPress={() => router.push(`/page/${id}/versions`)}
           />
         </Notice>
       )}

@@ -6,7 +6,8 @@ import { translate } from '@/locales';
 import { resolveConflict } from '@/services/pages/editTranscript';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
-import { Header, navigateBack } from '../ui/Header';
+import { Header } from '../ui/Header';
+import { navigateBack } from '../ui/navigateBack';
 import { ErrorNotice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
@@ -15,7 +16,9 @@ import { PagePreview } from './PagePreview';
 import { VersionCard } from './VersionCard';
 
 export function VersionsScreen(): ReactNode {
-  return <EditorRoute>{(props) => <VersionPicker {...props} />}</EditorRoute>;
+  return (
+    <EditorRoute requiresEntitlement={false}>{(props) => <VersionPicker {...props} />}</EditorRoute>
+  );
 }
 
 function VersionPicker({ page, transcript }: EditorProps): ReactNode {

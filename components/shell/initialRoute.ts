@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { AppPhase } from '@/services/auth/appPhase';
-import { navigateBack } from '../ui/Header';
+import { navigateBack } from '../ui/navigateBack';
 
 /** Lists the phases in which Home is guarded. */
 const INITIAL_ROUTES: Partial<Record<AppPhase, string>> = {

@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/useJournal';
 import { Button } from '../ui/Button';
+import { Introduction } from '../ui/Introduction';
 import { Screen } from '../ui/Screen';
-import { Text } from '../ui/Text';
 
 export interface ConnectStepProps {
   header: ReactNode;
@@ -44,17 +42,8 @@ export function ConnectForm({
         />
       }
     >
-      <View style={styles.introduction}>
-        <Text variant="title" role="heading">
-          {headline}
-        </Text>
-        {message !== undefined && <Text color="textSecondary">{message}</Text>}
-      </View>
+      <Introduction title={headline} message={message} />
       {children}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  introduction: { gap: spacing.xs, paddingTop: spacing.sm },
-});

@@ -1,16 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '@/constants/theme';
 import { translate } from '@/locales';
 import { IconButton } from './IconButton';
+import { navigateBack } from './navigateBack';
 import { Text } from './Text';
-
-/** A screen that a link opened may have nothing beneath it. */
-export function navigateBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
 
 interface Props {
   title: string;

@@ -29,7 +29,11 @@ export function Screen({
 
   return (
     // Android does not resize an edge-to-edge window for the keyboard, so both platforms pad.
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={spacing.md - bottomPadding}
+      style={[styles.screen, { paddingTop: insets.top }]}
+    >
       <Image
         source={require('@/assets/images/glow.png')}
         resizeMode="stretch"

@@ -2,6 +2,7 @@ import { Portal } from '@gorhom/portal';
 import { useEffect, type ReactNode } from 'react';
 import {
   BackHandler,
+  Keyboard,
   KeyboardAvoidingView,
   Pressable,
   ScrollView,
@@ -40,6 +41,8 @@ export function Sheet({ isOpen, ...panelProps }: Props): ReactNode {
 function SheetPanel({ title, onClose, children }: Omit<Props, 'isOpen'>): ReactNode {
   const insets = useSafeAreaInsets();
   useEffect(() => registerOpenSheet(), []);
+  // `KeyboardAvoidingView` does not know about a keyboard that opened before it mounted.
+  useEffect(() => Keyboard.dismiss(), []);
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onClose();

@@ -21,5 +21,9 @@ export const home = {
   week: 'Week',
   month: 'Month',
   journal: 'Journal',
-  tablet: { title: 'Write on a tablet?', message: 'Connect reMarkable or Supernote' },
+  tablet: {
+    title: 'Write on a tablet?',
+    message: 'Connect reMarkable or Supernote',
+    reconnect: 'Reconnect %{name}',
+  },
 };

@@ -14,6 +14,7 @@ const CHANGE_JOB_TYPES: JobType[] = [
   'pushPage',
   'pushRecord',
   'pushSettings',
+  'repairImages',
   'renderPdf',
 ];
 

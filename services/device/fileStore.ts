@@ -1,13 +1,11 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { v4 as generateUuid } from 'uuid';
 import type { FileStore } from '../dependencies';
-import { AppError } from '../errors';
+import { convertWriteError } from './diskSpace';
 
 const ROOT_DIRECTORY_NAME = 'journals';
 /** Holds each file until it is complete, so that leftovers are found without listing a journal. */
 const PARTIAL_DIRECTORY_NAME = 'partial';
-/** Both systems refuse writes before the free space that they report reaches zero. */
-const RESERVED_DISK_BYTES = 50 * 1024 * 1024;
 
 let runningWriteCount = 0;
 
@@ -41,11 +39,9 @@ export const fileStore: FileStore = {
       partialFile.write(content);
       await partialFile.move(file, { overwrite: true });
     } catch (error) {
-      // The native error has no code for a full disk, and iOS localizes its message.
-      const isDiskFull = Paths.availableDiskSpace < content.length + RESERVED_DISK_BYTES;
+      const writeError = convertWriteError(error, content.length);
       deleteIfPresent(getFile(partialPath));
-      if (isDiskFull) throw new AppError('storage_full', `No space for ${content.length} bytes`);
-      throw error;
+      throw writeError;
     } finally {
       runningWriteCount -= 1;
     }

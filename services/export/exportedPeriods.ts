@@ -1,5 +1,5 @@
 import { and, eq, isNotNull } from 'drizzle-orm';
-import { getMonthRange, shiftMonth, type IsoDate } from '@/utils/dates';
+import type { IsoDate } from '@/utils/dates';
 import { UNREADABLE, type Decrypted } from '../crypto/envelope';
 import { records } from '../database/schema';
 import type { Store } from '../journal/types';
@@ -11,7 +11,11 @@ import {
   type ThemeShift,
 } from '../reflections/figures';
 import { getDayPeriod, getPeriodRange, PERIOD_RULES, type Period } from '../reflections/periods';
-import { listMirrors, readReflection } from '../reflections/reflectionRecords';
+import {
+  listMirrors,
+  listPreviousMonthMirrors,
+  readReflection,
+} from '../reflections/reflectionRecords';
 import type { DailyMirror, ReflectionByKind } from '../reflections/schemas';
 import {
   getDayMarkdownPath,
@@ -82,10 +86,9 @@ export async function readExportedReport(
   const report = { ...period, ...figures, energyByDay, prose };
   if (period.kind === 'weeklyReport') return report;
 
-  const previousMonth = await listMirrors(journal, getMonthRange(shiftMonth(period.id, -1)));
   return {
     ...report,
     energyTrend: computeEnergyTrend(mirrors),
-    themeShifts: computeThemeShifts(mirrors, previousMonth.mirrors),
+    themeShifts: computeThemeShifts(mirrors, await listPreviousMonthMirrors(journal, period.id)),
   };
 }

@@ -82,8 +82,9 @@ export function canRetryPdf({ job }: QueuedPdf): boolean {
 
 export function retryQueuedPdf(journal: Journal, pdfId: string): Promise<void> {
   return journal.runTransaction(async (transaction) => {
-    if (await readPdfMetadata(transaction, pdfId))
-      await enqueueJob(transaction, 'renderPdf', pdfId);
+    const metadata = await readPdfMetadata(transaction, pdfId);
+    if (!metadata) return;
+    await enqueueJob(transaction, 'renderPdf', pdfId, getDayRange(metadata.entryDate));
   });
 }
 

@@ -4,8 +4,8 @@ import type { SourceKind } from '../api/types';
 import { pages } from '../database/schema';
 import { AppError } from '../errors';
 import type { Journal, Transaction } from '../journal/types';
-import { deletePageImages, writePageImages, type PageImages } from './pageImages';
-import { findPageRow, hasContentHash, isEntryDateFull, isPageDeleted } from './pageRows';
+import { deleteUnusedPageImages, writePageImages, type PageImages } from './pageImages';
+import { hasContentHash, isEntryDateFull, isPageDeleted } from './pageRows';
 import { enqueuePageJob } from './pageWrites';
 
 export interface NewPage {
@@ -31,8 +31,7 @@ export async function addPage(journal: Journal, newPage: NewPage): Promise<strin
   try {
     await journal.runTransaction((transaction) => insertPage(transaction, page));
   } catch (error) {
-    const isFileInUse = (await findPageRow(journal, page.id))?.contentHash === page.contentHash;
-    if (!isFileInUse) await deletePageImages(journal, page);
+    await deleteUnusedPageImages(journal, page);
     throw error;
   }
   return page.id;

@@ -8,7 +8,7 @@ import type { Journal } from '../journal/types';
 import { getToday } from '../settings/settings';
 import type { Page } from './pageViews';
 
-/** A heading up to this many days in the future is a slip, and not a date of the previous year. */
+/** A heading up to this many days in the future is a writing error, and not a date of the previous year. */
 const MAX_FUTURE_DAY_COUNT = 7;
 
 function getDismissal(pageId: string): LocalValue<boolean> {

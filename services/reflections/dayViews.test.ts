@@ -28,9 +28,9 @@ describe('readHomeView', () => {
   });
 
   it.each([
-    ['a source record', {}, true],
-    ['the tombstone of a source', null, false],
-  ])('sets hasSource for %s', async (_, value, expected) => {
+    ['a source record of a newer format', {}, 'unreadable'],
+    ['the tombstone of a source', null, 'disconnected'],
+  ])('has the source status for %s', async (_, value, expected) => {
     const { journal, network } = await createPhone();
     network.setIsOnline(false);
 
@@ -38,7 +38,7 @@ describe('readHomeView', () => {
       writeRecord(transaction, { kind: 'source', id: 'remarkable' }, value),
     );
 
-    expect((await readHomeView(journal, TODAY)).hasSource).toBe(expected);
+    expect((await readHomeView(journal, TODAY)).sources[0].status).toBe(expected);
   });
 });
 

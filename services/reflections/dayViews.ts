@@ -1,10 +1,11 @@
-import { and, eq, isNotNull } from 'drizzle-orm';
 import { z } from 'zod';
 import { shiftDate, type IsoDate } from '@/utils/dates';
 import { readLocalValue, writeLocalValue } from '../database/localValues';
-import { records } from '../database/schema';
-import type { Journal, Store } from '../journal/types';
+import type { Journal } from '../journal/types';
+import { listJournalDates } from '../pages/journalDays';
 import { countPendingPages } from '../pages/pageViews';
+import { TABLET_KINDS } from '../sources/sourceRecord';
+import { readSourceView, type SourceView } from '../sources/sourceViews';
 import { readDayState, type DayState } from './dayState';
 import { listCalendarDays, type CalendarDay } from './figures';
 import { getPeriodRange } from './periods';
@@ -19,7 +20,9 @@ export interface HomeView {
   recentDays: CalendarDay[];
   /** Of any date. */
   pendingPageCount: number;
-  hasSource: boolean;
+  /** Dates up to today that have pages; it covers `recentDays`. */
+  datesWithPages: IsoDate[];
+  sources: SourceView[];
 }
 
 export interface DayView extends DayState, AdjacentDates {
@@ -34,7 +37,8 @@ export async function readHomeView(journal: Journal, today: IsoDate): Promise<Ho
     pendingPageCount: await countPendingPages(journal),
     today: await readDayState(journal, today),
     recentDays: listCalendarDays(recentRange, (await listMirrors(journal, recentRange)).mirrors),
-    hasSource: await hasSourceRecord(journal),
+    datesWithPages: await listJournalDates(journal, today),
+    sources: await Promise.all(TABLET_KINDS.map((kind) => readSourceView(journal, kind))),
   };
 }
 
@@ -52,12 +56,4 @@ export function dismissDisclaimer(journal: Journal): Promise<void> {
   return journal.runTransaction((transaction) =>
     writeLocalValue(transaction, IS_DISCLAIMER_DISMISSED, true),
   );
-}
-
-async function hasSourceRecord({ database }: Store): Promise<boolean> {
-  const rows = await database
-    .select({ id: records.id })
-    .from(records)
-    .where(and(eq(records.kind, 'source'), isNotNull(records.ciphertext)));
-  return rows.length > 0;
 }

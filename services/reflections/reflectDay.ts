@@ -1,19 +1,17 @@
 import { setHours } from 'date-fns';
-import { and, desc, eq, isNotNull } from 'drizzle-orm';
 import { parseIsoDate } from '@/utils/dates';
 import { readResponse } from '../api/client';
 import { isReadable, type Decrypted } from '../crypto/envelope';
-import { records } from '../database/schema';
 import type { JobDefinition } from '../jobs/jobDefinition';
 import type { Store } from '../journal/types';
 import { hasUnsentFields } from '../pages/pageWrites';
-import { decryptRecord, parseRecordKey } from '../records/records';
+import { parseRecordKey } from '../records/records';
 import { getReflectionLanguage } from '../settings/settings';
 import { countThemes } from './figures';
 import { hashPageTexts, needsGeneration, readDayInput, type DayInput } from './periodInput';
-import { readReflection } from './reflectionRecords';
+import { listLatestMirrors, readReflection } from './reflectionRecords';
 import { saveReflection } from './saveReflection';
-import { dailyMirrorSchema, type DailyMirror } from './schemas';
+import type { DailyMirror } from './schemas';
 
 /** From this local hour of its date, a mirror no longer waits for failed or delayed pages. */
 const DEADLINE_HOUR = 21;
@@ -71,15 +69,8 @@ function hasRevisedPages(
 }
 
 /** Returns the most used themes of the latest mirrors. */
-async function listKnownThemes({ database, keys }: Store): Promise<string[]> {
-  const rows = await database
-    .select()
-    .from(records)
-    .where(and(eq(records.kind, 'dailyMirror'), isNotNull(records.ciphertext)))
-    .orderBy(desc(records.id))
-    .limit(KNOWN_THEME_MIRROR_COUNT);
-  const mirrors = rows.map((row) => decryptRecord(keys, row, dailyMirrorSchema)).filter(isReadable);
-  return countThemes(mirrors)
+async function listKnownThemes(store: Store): Promise<string[]> {
+  return countThemes(await listLatestMirrors(store, KNOWN_THEME_MIRROR_COUNT))
     .slice(0, MAX_KNOWN_THEME_COUNT)
     .map(({ theme }) => theme);
 }

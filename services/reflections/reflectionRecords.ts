@@ -1,7 +1,10 @@
+import { and, desc, eq, isNotNull } from 'drizzle-orm';
 import type { z } from 'zod';
 import { getMonthRange, shiftMonth, type DateRange, type IsoMonth } from '@/utils/dates';
+import { createSliceYielder } from '@/utils/timeSlices';
 import { isReadable, type Decrypted } from '../crypto/envelope';
-import { records } from '../database/schema';
+import type { JournalKeys } from '../crypto/keys';
+import { records, type RecordRow } from '../database/schema';
 import type { Store } from '../journal/types';
 import { decryptRecord, matchRecordsInRange, readRecord } from '../records/records';
 import type { Period } from './periods';
@@ -42,7 +45,7 @@ export async function listMirrors(
     .from(records)
     .where(matchRecordsInRange('dailyMirror', firstDate, lastDate))
     .orderBy(records.id);
-  const mirrors = rows.map((row) => decryptRecord(keys, row, dailyMirrorSchema)).filter(isReadable);
+  const mirrors = await decryptMirrors(keys, rows);
   return { mirrors, unreadableCount: rows.length - mirrors.length };
 }
 
@@ -51,4 +54,30 @@ export async function listPreviousMonthMirrors(
   month: IsoMonth,
 ): Promise<DailyMirror[]> {
   return (await listMirrors(store, getMonthRange(shiftMonth(month, -1)))).mirrors;
+}
+
+/** Returns the newest mirror first. */
+export async function listLatestMirrors(
+  { database, keys }: Store,
+  maxMirrorCount: number,
+): Promise<DailyMirror[]> {
+  const rows = await database
+    .select()
+    .from(records)
+    .where(and(eq(records.kind, 'dailyMirror'), isNotNull(records.ciphertext)))
+    .orderBy(desc(records.id))
+    .limit(maxMirrorCount);
+  return decryptMirrors(keys, rows);
+}
+
+/** Omits the unreadable mirrors. */
+async function decryptMirrors(keys: JournalKeys, rows: RecordRow[]): Promise<DailyMirror[]> {
+  const yieldIfDue = createSliceYielder();
+  const mirrors: DailyMirror[] = [];
+  for (const row of rows) {
+    await yieldIfDue();
+    const mirror = decryptRecord(keys, row, dailyMirrorSchema);
+    if (isReadable(mirror)) mirrors.push(mirror);
+  }
+  return mirrors;
 }

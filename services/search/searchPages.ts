@@ -1,12 +1,11 @@
 import { foldText } from '@/utils/textSearch';
+import { createSliceYielder } from '@/utils/timeSlices';
 import type { PageRow } from '../database/schema';
 import type { Store } from '../journal/types';
 import { countPages } from '../pages/pageRows';
 import { getSearchableText, type TextCache } from './searchableText';
 import { listSearchRows } from './searchRows';
 
-/** The search yields to the event loop after working for this long. */
-const SLICE_DURATION_MS = 16;
 const PROGRESS_INTERVAL_MS = 100;
 
 export interface SearchMatch extends Pick<
@@ -41,8 +40,8 @@ export async function searchPages(
   const foldedQuery = foldText(query).trim();
   const totalCount = await countPages(store);
   const matches: SearchMatch[] = [];
+  const yieldIfDue = createSliceYielder();
   let searchedCount = 0;
-  let sliceEndTimeMs = performance.now() + SLICE_DURATION_MS;
   let nextReportTimeMs = 0;
 
   function reportProgress(isComplete: boolean): void {
@@ -61,10 +60,9 @@ export async function searchPages(
         matches.push({ id, entryDate, contentHash, isUndated, text });
       searchedCount += 1;
 
-      if (performance.now() < sliceEndTimeMs) continue;
-      if (performance.now() >= nextReportTimeMs) reportProgress(false);
-      await new Promise((resolve) => setTimeout(resolve, 0));
-      sliceEndTimeMs = performance.now() + SLICE_DURATION_MS;
+      const isFirstMatch = matches[0]?.id === id;
+      if (isFirstMatch || performance.now() >= nextReportTimeMs) reportProgress(false);
+      await yieldIfDue();
     }
     rows = await listSearchRows(store, rows.at(-1));
   }

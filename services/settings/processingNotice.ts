@@ -5,14 +5,12 @@ import { countPages } from '../pages/pageRows';
 
 const IS_NOTICE_ACCEPTED = { key: 'isProcessingNoticeAccepted', schema: z.boolean() };
 
-/** Whether the user has seen, on this phone, that the relay reads a page in memory. */
-export async function isProcessingNoticeAccepted(journal: Journal): Promise<boolean> {
-  return (await readLocalValue(journal, IS_NOTICE_ACCEPTED)) ?? false;
-}
-
-/** A journal that has a page has shown the notice before, possibly on another phone. */
+/**
+ * Whether the user has seen that the relay reads a page in memory. A journal that has a page has
+ * shown the notice before, possibly on another phone.
+ */
 export async function hasProcessingConsent(journal: Journal): Promise<boolean> {
-  return (await isProcessingNoticeAccepted(journal)) || (await countPages(journal)) > 0;
+  return (await readLocalValue(journal, IS_NOTICE_ACCEPTED)) ?? (await countPages(journal)) > 0;
 }
 
 export function acceptProcessingNotice(journal: Journal): Promise<void> {

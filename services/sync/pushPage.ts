@@ -56,7 +56,7 @@ function sendUnsentFields({ api }: Journal, page: PageRow): Promise<ApiPage> {
 /** A field counts as sent only if it has not changed since the request. */
 async function recordPush(transaction: Transaction, serverPage: ApiPage): Promise<void> {
   const page = await findPageRow(transaction, serverPage.id);
-  // A pull that overtook the response has merged a later copy and queued another push.
+  // A pull that completed before the response has merged a later copy and queued another push.
   if (!page || serverPage.changeNumber < page.changeNumber) return;
 
   const hasNewStatus = page.status !== serverPage.status || page.errorCode !== serverPage.errorCode;

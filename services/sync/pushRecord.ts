@@ -44,7 +44,7 @@ function sendRecord({ api }: Journal, row: RecordRow): Promise<ApiRecord> {
 async function recordPush(transaction: Transaction, serverRecord: ApiRecord): Promise<void> {
   const { version, ciphertext } = serverRecord;
   const row = await findRecordRow(transaction, serverRecord);
-  // A pull that overtook the response has replaced the copy that was sent.
+  // A pull that completed before the response has replaced the copy that was sent.
   if (!row?.isUnsent || version < row.version) return;
   const isUnsent = row.ciphertext !== ciphertext;
   await transaction.database

@@ -7,6 +7,11 @@ configure({ asyncUtilTimeout: 30_000 });
 // expo-router's test utilities install Reanimated's stock mock, which lacks this hook.
 jest.requireMock('react-native-reanimated').useReducedMotion = () => true;
 
+// The app updates from real I/O at any moment, which no `act` scope can enclose.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 export async function createSignedOutPhone() {
   const { fetch, getSharedServer } = globalThis.hostEnvironment;
   const phone = new TestPhone((await getSharedServer()).url, fetch);

@@ -1,21 +1,21 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../ui/Text';
+import { Text } from './Text';
 
 interface Props {
-  label: string;
+  label?: string;
   title: string;
-  message: string;
+  message?: string;
 }
 
-export function StepHeading({ label, title, message }: Props): ReactNode {
+export function Introduction({ label, title, message }: Props): ReactNode {
   return (
     <View style={styles.heading}>
-      <Text variant="label">{label}</Text>
+      {label !== undefined && <Text variant="label">{label}</Text>}
       <Text variant="title" role="heading">
         {title}
       </Text>
-      <Text color="textSecondary">{message}</Text>
+      {message !== undefined && <Text color="textSecondary">{message}</Text>}
     </View>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/constants/theme';
-import { Icon, type IconName } from '../ui/Icon';
-import { Text } from '../ui/Text';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
 
 interface Props {
   icon: IconName;
@@ -10,7 +10,7 @@ interface Props {
   text: string;
 }
 
-export function BenefitRow({ icon, title, text }: Props): ReactNode {
+export function FeatureRow({ icon, title, text }: Props): ReactNode {
   return (
     <View accessible style={styles.row}>
       <Icon name={icon} />
