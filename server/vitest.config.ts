@@ -5,6 +5,9 @@ const SAMPLE_TESTS = '{src,dev,scripts,test}/**/*.samples.test.ts';
 export default defineConfig({
   test: {
     maxWorkers: 2,
+    // Each file still starts its own server and database; only the loaded modules are shared.
+    isolate: false,
+    unstubEnvs: true,
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 20_000 } },
