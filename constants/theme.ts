@@ -38,6 +38,7 @@ export type ColorName = keyof typeof colors;
 
 export const gradients = {
   accentCard: ['#2B221B', '#161315'],
+  footerFade: ['rgba(10, 10, 15, 0)', colors.background],
 } as const;
 
 /** For mood scores −2 to 2. A low mood is not an error, so there is no red. */

@@ -21,6 +21,7 @@ test('the README screens with the sample journal', async ({ app, page }) => {
     await captureScreen(page, `readme-${name}`, 1900);
   }
 
+  await expect(page.locator('img[src^="data:"]')).toHaveCount(2);
   await captureWhenVisible('home', 'Read your mirror');
   await app.getText('Read your mirror').click();
   await captureWhenVisible('mirror', 'A question for your next page');

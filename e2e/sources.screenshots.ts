@@ -28,6 +28,7 @@ test('connecting a reMarkable', async ({ app, devApi, page }) => {
   await tablet.editPage('corrupt', '', 14);
   for (const name of [LONG_NAME, 'יומן בוקר']) await tablet.addPage(TEXT, undefined, name);
   await app.launchSignedIn({ path: '/sources' });
+  await captureState(app, 'notice', 'Before your first page');
   await app.pressButton('I understand');
   await captureState(app, 'list-empty', 'Not connected');
   await app.pressButton(/^reMarkable/);
@@ -107,7 +108,6 @@ test('connected tablets', async ({ app, devApi }) => {
       await remarkable.editPage('append', 'Then it rained.');
     },
   });
-  await captureState(app, 'notice', 'Before your first page');
   await expect(app.getText('Sign-in has expired')).toBeVisible();
   await expect(app.getText('Synced just now')).toBeVisible();
   await captureState(app, 'list', 'New ink on edited pages', 950);
@@ -134,6 +134,7 @@ test('connected tablets', async ({ app, devApi }) => {
   await app.pressButton('Back');
   await captureState(app, 'list-offline', 'Offline');
   await app.pressButton('Back');
+  await captureState(app, 'home-reconnect', 'Reconnect Supernote');
   await app.pressButton('Add page');
   await captureState(app, 'add-page-offline', 'Photo library');
 });

@@ -52,12 +52,11 @@ const styles = StyleSheet.create({
   options: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    rowGap: spacing.sm,
-    columnGap: spacing.xs,
+    gap: spacing.sm,
   },
   option: {
-    minWidth: '31.6%',
+    flexGrow: 1,
+    minWidth: '30%',
     paddingHorizontal: 2,
     borderRadius: radii.md,
     borderWidth: 1,

@@ -33,7 +33,7 @@ function PageContent({ page, quote }: { page: PageDetails; quote: string }): Rea
   const contentRef = useRef<View>(null);
   const dayButton = !page.isUndated && (
     <IconButton
-      icon="sparkles-outline"
+      icon="sunny-outline"
       label={translate('page.openDay')}
       onPress={() => openDay(page.entryDate)}
     />

@@ -1,7 +1,8 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { createContext, useContext, type ReactNode, type Ref } from 'react';
 import { Image, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, sizes, spacing } from '@/constants/theme';
+import { colors, gradients, sizes, spacing } from '@/constants/theme';
 
 /** A banner that every `Screen` beneath the provider shows above its header. */
 export const ScreenBannerContext = createContext<ReactNode>(null);
@@ -58,7 +59,10 @@ export function Screen({
         <View style={styles.fixedContent}>{children}</View>
       )}
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: bottomPadding }]}>{footer}</View>
+        <View style={[styles.footer, { paddingBottom: bottomPadding }]}>
+          <LinearGradient colors={gradients.footerFade} style={styles.footerFade} />
+          {footer}
+        </View>
       ) : null}
     </KeyboardAvoidingView>
   );
@@ -75,5 +79,13 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
   },
   fixedContent: { flex: 1 },
+  footerFade: {
+    position: 'absolute',
+    top: -12,
+    left: 0,
+    right: 0,
+    height: 12,
+    pointerEvents: 'none',
+  },
   footer: { gap: spacing.sm, paddingHorizontal: sizes.screenPadding, paddingTop: spacing.sm },
 });
