@@ -11,6 +11,7 @@ import { addPage, type NewPage } from '@/services/pages/addPage';
 import { acceptProcessingNotice } from '@/services/settings/processingNotice';
 import { getToday } from '@/services/settings/settings';
 import { TestNetwork } from './adapters/network';
+import { createPatternImage } from './patternImage';
 import { createTestDependencies } from './testDependencies';
 
 /** The app's services on in-memory adapters, connected to a real server. */
@@ -21,6 +22,8 @@ export class TestPhone {
   readonly session;
   email = `${randomUUID()}@example.com`;
   sessionToken = '';
+  /** Makes `addPage` draw a legible page, which is much slower than a pattern. */
+  drawsHandwriting = false;
 
   constructor(serverUrl: string, nodeFetch: typeof fetch) {
     this.devApi = new DevApi(serverUrl, nodeFetch);
@@ -89,7 +92,7 @@ export class TestPhone {
 
   /** Adds a page that the stand-in model reads as `text`. Does not wait for its jobs. */
   async addPage(text: string, overrides: Partial<NewPage> = {}, reply?: Partial<RecognitionReply>) {
-    const image = await this.devApi.drawSamplePage(text, reply);
+    const image = await this.createKnownImage(text, reply);
     return addPage(this.journal, {
       images: { image, thumbnail: image },
       contentHash: computeKeyedHash(this.journal.keys, [text]),
@@ -98,5 +101,12 @@ export class TestPhone {
       createdAt: this.dependencies.clock.getCurrentTime(),
       ...overrides,
     });
+  }
+
+  private async createKnownImage(text: string, reply?: Partial<RecognitionReply>) {
+    if (this.drawsHandwriting) return this.devApi.drawSamplePage(text, reply);
+    const image = await createPatternImage(text);
+    await this.devApi.addKnownPage(image, { text, languages: ['en'], writtenDate: null, ...reply });
+    return image;
   }
 }

@@ -37,7 +37,7 @@ export async function addSmallPage(
 }
 
 /** Also waits until the page is on the server and has a mirror. */
-export async function addProcessedPage(...parameters: Parameters<typeof addSmallPage>) {
+export async function addProcessedSmallPage(...parameters: Parameters<typeof addSmallPage>) {
   const [phone] = parameters;
   const pageId = await addSmallPage(...parameters);
   await phone.waitForJobs();

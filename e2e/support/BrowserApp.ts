@@ -44,6 +44,7 @@ export class BrowserApp {
   async launchSignedIn({ status = 'trial', path = '/', prepareJournal = undefined } = {}) {
     const phone = new TestPhone(this.apiUrl, fetch);
     phone.email = this.email;
+    phone.drawsHandwriting = true;
     await phone.createAccount(status);
     await prepareJournal?.(phone);
     await phone.waitForJobs();

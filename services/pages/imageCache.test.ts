@@ -4,7 +4,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { MAX_IMAGE_CACHE_BYTES, MAX_PAGE_TEXT_LENGTH } from '@/constants/limits';
 import { countRequests } from '@/test/interceptors';
 import { createPhone, createSecondPhone } from '@/test/phones';
-import { addProcessedPage, addSmallPage, createSmallImage } from '@/test/smallPages';
+import { addProcessedSmallPage, addSmallPage, createSmallImage } from '@/test/smallPages';
 import { imageFiles } from '../database/schema';
 import { AppError } from '../errors';
 import { editTranscript } from './editTranscript';
@@ -46,7 +46,7 @@ async function addThreePages(phone) {
 describe('the image cache', () => {
   it('serves a downloaded image offline', async () => {
     const phone = await createPhone();
-    const pageId = await addProcessedPage(phone, 'photo');
+    const pageId = await addProcessedSmallPage(phone, 'photo');
     const secondPhone = await createSecondPhone(phone);
     await loadImage(secondPhone, pageId);
 
@@ -57,7 +57,7 @@ describe('the image cache', () => {
 
   it('stores a download encrypted', async () => {
     const phone = await createPhone();
-    const pageId = await addProcessedPage(phone, 'plaintext marker');
+    const pageId = await addProcessedSmallPage(phone, 'plaintext marker');
     const secondPhone = await createSecondPhone(phone);
 
     await loadImage(secondPhone, pageId);
@@ -72,7 +72,7 @@ describe('the image cache', () => {
     await loadImage(phone, pageIds[0]);
     await enlargeImages(phone);
 
-    await addProcessedPage(phone);
+    await addProcessedSmallPage(phone);
 
     expect(await filterStoredPages(phone, pageIds)).toEqual([pageIds[0], pageIds[2]]);
     expect(await filterStoredPages(phone, pageIds, 'thumbnail')).toEqual(pageIds);
@@ -106,7 +106,7 @@ describe('the removal of orphaned files', () => {
 
   it('deletes the files of a missing page and of a replaced image, and no others', async () => {
     const phone = await createPhone();
-    const pageId = await addProcessedPage(phone);
+    const pageId = await addProcessedSmallPage(phone);
     const pdfPath = `${phone.journal.keys.userId}/${randomUUID()}.pdf`;
     await phone.dependencies.fileStore.writeFile(pdfPath, Uint8Array.of(3));
     const expectedPaths = listPaths(phone);
@@ -147,7 +147,7 @@ describe('a full disk', () => {
 
   it('rejects a transaction that does not fit, and rolls it back', async () => {
     const phone = await createPhone();
-    const pageId = await addProcessedPage(phone);
+    const pageId = await addProcessedSmallPage(phone);
     const expectedPage = await getPageRow(phone.journal, pageId);
     const [database] = phone.dependencies.databases.databasesByName.values();
     // SQLite raises the limit to the current size.
@@ -161,7 +161,7 @@ describe('a full disk', () => {
 
   it('does not prevent showing a downloaded image', async () => {
     const phone = await createPhone();
-    const pageId = await addProcessedPage(phone, 'photo');
+    const pageId = await addProcessedSmallPage(phone, 'photo');
     const secondPhone = await createSecondPhone(phone);
     vi.spyOn(secondPhone.dependencies.fileStore, 'writeFile').mockRejectedValue(STORAGE_FULL_ERROR);
 
@@ -172,7 +172,7 @@ describe('a full disk', () => {
 describe('a download with a truncated body', () => {
   it('is repeated', async () => {
     const firstPhone = await createPhone();
-    const pageId = await addProcessedPage(firstPhone, 'Walked to the river.');
+    const pageId = await addProcessedSmallPage(firstPhone, 'Walked to the river.');
     const phone = await createSecondPhone(firstPhone);
     phone.network.interceptor = async (_request, forwardRequest) => {
       phone.network.interceptor = null;

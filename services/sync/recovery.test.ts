@@ -8,7 +8,7 @@ import {
   UPLOAD_PATTERN,
 } from '@/test/interceptors';
 import { createPhone, createSecondPhone, TODAY } from '@/test/phones';
-import { addProcessedPage, createSmallImage } from '@/test/smallPages';
+import { addProcessedSmallPage, createSmallImage } from '@/test/smallPages';
 import { editTranscript } from '../pages/editTranscript';
 import { changeEntryDate, deletePage } from '../pages/pageActions';
 import { loadPageImage } from '../pages/pageImages';
@@ -21,7 +21,7 @@ import { updateSettings } from '../settings/settings';
 /** Returns a phone with one page, and a backup that contains the page. */
 async function createBackedUpPhone() {
   const phone = await createPhone();
-  const pageId = await addProcessedPage(phone, 'old photo');
+  const pageId = await addProcessedSmallPage(phone, 'old photo');
   await phone.synchronize();
   return { phone, pageId, backup: await createBackup(phone.journal.keys.userId) };
 }
@@ -40,7 +40,7 @@ const loadImage = async (journal, pageId, variant = 'image') =>
 describe('after a backup restore, a phone', () => {
   it('sends a lost page with its image and text', async () => {
     const { phone, backup } = await createBackedUpPhone();
-    const pageId = await addProcessedPage(phone, 'new photo');
+    const pageId = await addProcessedSmallPage(phone, 'new photo');
     await editTranscript(phone.journal, pageId, 'Rain all day.');
 
     const journal = await recoverFromBackup(backup, phone);
@@ -76,7 +76,7 @@ describe('after a backup restore, a phone', () => {
 
   it('sends the deletion of a lost page that another phone still has', async () => {
     const { phone, backup } = await createBackedUpPhone();
-    const pageId = await addProcessedPage(phone);
+    const pageId = await addProcessedSmallPage(phone);
     const outdatedPhone = await createSecondPhone(phone);
     await deletePage(phone.journal, pageId);
 
@@ -88,7 +88,7 @@ describe('after a backup restore, a phone', () => {
   it('sends lost and newer mirrors without calling the model', async () => {
     const { phone, backup } = await createBackedUpPhone();
     const dates = [TODAY, '2027-01-05'];
-    for (const entryDate of dates) await addProcessedPage(phone, entryDate, { entryDate });
+    for (const entryDate of dates) await addProcessedSmallPage(phone, entryDate, { entryDate });
     const readMirrors = (journal) =>
       Promise.all(dates.map((date) => readReflection(journal, getDayPeriod(date))));
     const expected = await readMirrors(phone.journal);
@@ -180,7 +180,7 @@ describe('after a backup restore, a phone', () => {
 
   it('continues an interrupted recovery after a restart', async () => {
     const { phone, backup } = await createBackedUpPhone();
-    const pageId = await addProcessedPage(phone);
+    const pageId = await addProcessedSmallPage(phone);
     await restoreBackup(backup);
     interceptNextRequest(phone, /^GET \/pages$/, dropRequest);
     await phone.synchronize();
@@ -196,7 +196,7 @@ describe('after a backup restore, a phone', () => {
 describe('a lost page that a phone has without its image', () => {
   async function createLostPage() {
     const { phone, backup } = await createBackedUpPhone();
-    const pageId = await addProcessedPage(phone, 'new photo');
+    const pageId = await addProcessedSmallPage(phone, 'new photo');
     const secondPhone = await createSecondPhone(phone);
     await editTranscript(secondPhone.journal, pageId, 'Rain all day.');
     return { phone, secondPhone, pageId, backup };

@@ -10,7 +10,7 @@ import {
 } from '@/test/interceptors';
 import { KillSwitch } from '@/test/KillSwitch';
 import { createPhone, createSecondPhone, TODAY } from '@/test/phones';
-import { addProcessedPage, addSmallPage } from '@/test/smallPages';
+import { addProcessedSmallPage, addSmallPage } from '@/test/smallPages';
 import { editTranscript, resolveConflict } from '../pages/editTranscript';
 import { changeEntryDate, deletePage, reprocessPage } from '../pages/pageActions';
 import { listPagesOfDate, readPage } from '../pages/pageViews';
@@ -26,7 +26,7 @@ const listPageIds = async (phone) =>
 /** Returns two phones that share one processed page, and are offline. */
 async function createOfflinePhones() {
   const phone = await createPhone();
-  const pageId = await addProcessedPage(phone);
+  const pageId = await addProcessedSmallPage(phone);
   const secondPhone = await createSecondPhone(phone);
   for (const { network } of [phone, secondPhone]) network.setIsOnline(false);
   return { phone, secondPhone, pageId };
@@ -190,7 +190,7 @@ describe('two phones', () => {
       body: { baseVersion: 0, ciphertext },
     });
 
-    await addProcessedPage(phone);
+    await addProcessedSmallPage(phone);
 
     const secondPhone = await createSecondPhone(phone);
     expect(await findRecordRow(secondPhone.journal, period)).toMatchObject({ ciphertext });
@@ -200,7 +200,7 @@ describe('two phones', () => {
 describe('an unreliable connection', () => {
   it('delivers an edit that is saved while the previous one is being sent', async () => {
     const phone = await createPhone();
-    const pageId = await addProcessedPage(phone);
+    const pageId = await addProcessedSmallPage(phone);
     interceptNextRequest(phone, /^PATCH \/pages/, async (_request, forwardRequest) => {
       await editTranscript(phone.journal, pageId, 'Second edit.');
       return forwardRequest();
@@ -237,7 +237,7 @@ describe('an unreliable connection', () => {
 
   it('shows no conflict between an edit and an earlier one whose response was lost', async () => {
     const phone = await createPhone();
-    const pageId = await addProcessedPage(phone);
+    const pageId = await addProcessedSmallPage(phone);
     interceptNextRequest(phone, /^PATCH \/pages/, dropResponse);
     await editTranscript(phone.journal, pageId, 'First edit.');
     await phone.waitForJobs();
@@ -253,7 +253,7 @@ describe('an unreliable connection', () => {
 
   it('replaces a page that was deleted and added again while offline', async () => {
     const phone = await createPhone();
-    const deletedPageId = await addProcessedPage(phone, 'photo');
+    const deletedPageId = await addProcessedSmallPage(phone, 'photo');
     phone.network.setIsOnline(false);
     await deletePage(phone.journal, deletedPageId);
     const pageId = await addSmallPage(phone, 'photo');
@@ -267,7 +267,7 @@ describe('an unreliable connection', () => {
 
   it('delivers an edit after the server was down for a day', async () => {
     const phone = await createPhone();
-    const pageId = await addProcessedPage(phone);
+    const pageId = await addProcessedSmallPage(phone);
     interceptRequests(phone, /./, async () => new Response(null, { status: 502 }));
     await editTranscript(phone.journal, pageId, 'Rain all day.');
     for (let hour = 0; hour < 24; hour += 1) await phone.advanceMinutes(60);

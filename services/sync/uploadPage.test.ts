@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { countRequests, interceptNextRequest, UPLOAD_PATTERN } from '@/test/interceptors';
 import { createPhone, createSecondPhone, TODAY } from '@/test/phones';
-import { addProcessedPage, addSmallPage } from '@/test/smallPages';
+import { addProcessedSmallPage, addSmallPage } from '@/test/smallPages';
 import { editTranscript } from '../pages/editTranscript';
 import { reprocessPage } from '../pages/pageActions';
 import { readPage } from '../pages/pageViews';
@@ -34,7 +34,7 @@ describe('a page whose upload a proxy rejects', () => {
     const { phone, pageId } = await addRejectedPage();
     await editTranscript(phone.journal, pageId, 'Rain all day.');
 
-    const otherPageId = await addProcessedPage(phone);
+    const otherPageId = await addProcessedSmallPage(phone);
 
     expect(await readReflection(phone.journal, getDayPeriod(TODAY))).toMatchObject({
       pageIds: [otherPageId],
