@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, it, vi } from 'vitest';
+import { createPatternImage } from '@/test/patternImage';
 import { createPhone, createSecondPhone, TODAY } from '@/test/phones';
 import { readZipFiles } from '@/test/readZip';
 import { pages, records } from '../database/schema';
@@ -34,7 +35,7 @@ async function runExport(phone, options = {}) {
 }
 
 async function expectImage(phone, content, text) {
-  expect(content.equals(await phone.devApi.drawSamplePage(text))).toBe(true);
+  expect(content.equals(await createPatternImage(text))).toBe(true);
 }
 
 function setTranscript(phone, pageId, transcript) {
