@@ -34,7 +34,7 @@ async function runExport(phone, options = {}) {
   return { ...result, parts, files, readText, json: JSON.parse(readText('journal.json')) };
 }
 
-async function expectImage(phone, content, text) {
+async function expectImage(content, text) {
   expect(content.equals(await createPatternImage(text))).toBe(true);
 }
 
@@ -58,7 +58,7 @@ describe('the content of an export', () => {
     const { files, readText, json, omissions } = await runExport(await createSecondPhone(phone));
 
     for (const [date, fileName, text] of entries) {
-      await expectImage(phone, files.get(`days/${date}/${fileName}`), text);
+      await expectImage(files.get(`days/${date}/${fileName}`), text);
       expect(readText(`days/${date}/${date}.md`)).toContain(`${text}\n`);
     }
     const exportedPages = json.days.flatMap((day) => day.pages);
@@ -90,7 +90,7 @@ describe('the content of an export', () => {
 
     const { files, readText } = await runExport(phone);
 
-    await expectImage(phone, files.get(IMAGE_PATH), TEXT);
+    await expectImage(files.get(IMAGE_PATH), TEXT);
     expect(readText(MARKDOWN_PATH)).toContain('This page has not been read yet.');
   });
 
@@ -101,7 +101,7 @@ describe('the content of an export', () => {
 
     const { files, json } = await runExport(phone);
 
-    await expectImage(phone, files.get('undated/page-01.jpg'), TEXT);
+    await expectImage(files.get('undated/page-01.jpg'), TEXT);
     expect(json.days.map(({ date }) => date)).toEqual([null]);
   });
 
@@ -157,7 +157,7 @@ describe('the content of an export', () => {
 
     const { files } = await runExport(await createSecondPhone(phone));
 
-    await expectImage(phone, files.get(IMAGE_PATH), TEXT);
+    await expectImage(files.get(IMAGE_PATH), TEXT);
   });
 
   it('has the pages of a pull that is queued when it starts', async () => {
@@ -235,7 +235,8 @@ describe('the files of an export', () => {
     for (const text of ['Slept until ten.', 'Rain all day.']) await phone.addPage(text);
     await phone.waitForJobs();
     const { files: expectedFiles } = await runExport(phone);
-    const maxArchiveBytes = 2 * expectedFiles.get(IMAGE_PATH).length;
+    const maxArchiveBytes =
+      2 * Math.max(...[...expectedFiles.values()].map(({ length }) => length));
 
     const { archives, parts, files } = await runExport(phone, { maxArchiveBytes });
 
