@@ -60,7 +60,9 @@ export function Screen({
       )}
       {footer ? (
         <View style={[styles.footer, { paddingBottom: bottomPadding }]}>
-          <LinearGradient colors={gradients.footerFade} style={styles.footerFade} />
+          {isScrollable && (
+            <LinearGradient colors={gradients.footerFade} style={styles.footerFade} />
+          )}
           {footer}
         </View>
       ) : null}
