@@ -75,7 +75,7 @@ export async function completeJob({ database }: Transaction, job: Job): Promise<
 export async function rescheduleJob(
   { database }: Transaction,
   job: Job,
-  schedule: Partial<Pick<Job, 'attemptCount' | 'runAt' | 'errorCode'>>,
+  schedule: Partial<Pick<Job, 'attemptCount' | 'runAt' | 'errorCode' | 'firstDate' | 'lastDate'>>,
 ): Promise<void> {
   await database.update(jobs).set(schedule).where(matchRevision(job));
 }

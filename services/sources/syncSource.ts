@@ -3,9 +3,10 @@ import { getDayRange } from '@/utils/dates';
 import { readResponse } from '../api/client';
 import type { ApiSchemas } from '../api/types';
 import { writeLocalValue } from '../database/localValues';
+import type { Job } from '../database/schema';
 import { AppError } from '../errors';
 import type { JobDefinition, Postponement } from '../jobs/jobDefinition';
-import { enqueueJob } from '../jobs/jobQueue';
+import { enqueueJob, rescheduleJob } from '../jobs/jobQueue';
 import type { Journal, Store } from '../journal/types';
 import { hasProcessingConsent } from '../settings/processingNotice';
 import { sendCloudRequest } from './cloudRequest';
@@ -35,7 +36,7 @@ export const syncSourceJob: JobDefinition = {
     const runAt = new Date((await readSyncState(journal, kind)).rateLimitedUntil);
     if (runAt > journal.dependencies.clock.getCurrentTime()) return { runAt };
     try {
-      return await syncBatch(journal, kind, source);
+      return await syncBatch(journal, job, kind, source);
     } catch (error) {
       if (!(error instanceof AppError)) throw error;
       if (error.code === 'source_rate_limited') return recordRateLimit(journal, kind, error);
@@ -49,6 +50,7 @@ export const syncSourceJob: JobDefinition = {
 
 async function syncBatch(
   journal: Journal,
+  job: Job,
   kind: TabletKind,
   source: Source,
 ): Promise<Postponement | void> {
@@ -60,6 +62,9 @@ async function syncBatch(
 
   let importedPageCount = 0;
   for (const [index, page] of batch.pages.entries()) {
+    // More pages of this date may follow, so its reflections wait for this job.
+    const dateRange = getDayRange(getTabletEntryDate(journal, page.writtenAt));
+    await journal.runSilentTransaction((transaction) => rescheduleJob(transaction, job, dateRange));
     const createdAt = addMilliseconds(receivedAt, index);
     if (await importTabletPage(journal, kind, page, createdAt)) importedPageCount += 1;
   }
