@@ -1,5 +1,5 @@
 import { addMilliseconds } from 'date-fns';
-import { getDayRange } from '@/utils/dates';
+import { getDayRange, type DateRange } from '@/utils/dates';
 import { readResponse } from '../api/client';
 import type { ApiSchemas } from '../api/types';
 import { writeLocalValue } from '../database/localValues';
@@ -63,12 +63,16 @@ async function syncBatch(
   let importedPageCount = 0;
   for (const [index, page] of batch.pages.entries()) {
     // More pages of this date may follow, so its reflections wait for this job.
-    const dateRange = getDayRange(getTabletEntryDate(journal, page.writtenAt));
+    const dateRange = getPageDateRange(journal, page);
     await journal.runSilentTransaction((transaction) => rescheduleJob(transaction, job, dateRange));
     const createdAt = addMilliseconds(receivedAt, index);
     if (await importTabletPage(journal, kind, page, createdAt)) importedPageCount += 1;
   }
   await recordBatch(journal, kind, batch, importedPageCount);
+}
+
+function getPageDateRange(journal: Journal, { writtenAt }: ApiSchemas['TabletPage']): DateRange {
+  return getDayRange(getTabletEntryDate(journal, writtenAt));
 }
 
 function pullBatch(
@@ -122,7 +126,7 @@ function recordBatch(
     });
     // The next batch continues at the last page's date, so the reflections of that date wait for it.
     const lastPage = pages.at(-1);
-    const dateRange = lastPage && getDayRange(getTabletEntryDate(journal, lastPage.writtenAt));
+    const dateRange = lastPage && getPageDateRange(journal, lastPage);
     await enqueueJob(transaction, 'syncSource', kind, dateRange);
   });
 }
