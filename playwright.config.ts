@@ -25,11 +25,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
-      args: [
-        '--disable-gpu-compositing',
-        '--disable-accelerated-2d-canvas',
-        '--use-fake-device-for-media-stream',
-      ],
+      args: ['--use-fake-device-for-media-stream'],
     },
   },
   projects: [
