@@ -1,17 +1,14 @@
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSession, useSignedInUser } from '@/hooks/useSession';
+import { useSignedInUser } from '@/hooks/useSession';
 import { translate } from '@/locales';
-import { deleteAccount } from '@/services/account/deleteAccount';
 import { formatIsoDate } from '@/utils/dates';
 import { formatDate } from '@/utils/formatDate';
+import { DeleteAccountSheet } from '../account/DeleteAccountSheet';
 import { Button } from '../ui/Button';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Header } from '../ui/Header';
 import { ListRow } from '../ui/ListRow';
-import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
 
@@ -22,13 +19,8 @@ const OPTIONS = [
 ] as const;
 
 export function LostPhraseScreen(): ReactNode {
-  const session = useSession();
   const user = useSignedInUser();
   const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useMutation({
-    mutationFn: (isRetry: boolean) => deleteAccount(session, { isRetry }),
-  });
-  const isUnconfirmed = deletion.data === 'unconfirmed';
   if (!user) return null;
 
   const date = formatDate(formatIsoDate(new Date(user.createdAt)), 'dayMonthYear');
@@ -56,19 +48,13 @@ export function LostPhraseScreen(): ReactNode {
         onPress={() => setIsConfirming(true)}
         style={styles.startOver}
       />
-      <ConfirmSheet
+      <DeleteAccountSheet
         isOpen={isConfirming}
-        isDestructive
         title={translate('keys.lostPhrase.confirmTitle')}
         message={translate('keys.lostPhrase.confirmMessage', { email: user.email })}
         confirmLabel={translate('keys.lostPhrase.confirm')}
-        isPending={deletion.isPending}
-        error={deletion.error}
-        onConfirm={() => deletion.mutate(isUnconfirmed)}
-        onClose={() => setIsConfirming(deletion.isPending)}
-      >
-        {isUnconfirmed && <Notice tone="danger" message={translate('errors.network_error')} />}
-      </ConfirmSheet>
+        onClose={() => setIsConfirming(false)}
+      />
     </Screen>
   );
 }

@@ -98,6 +98,6 @@ export const account = {
     keep: 'Keep my account',
     later: 'Not now',
     unconfirmedTitle: 'We could not confirm the deletion',
-    unconfirmedMessage: 'Your journal is still on this phone. Check your connection and try again.',
+    unconfirmedMessage: 'Nothing on this phone has changed. Check your connection and try again.',
   },
 };

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createPhone } from '@/test/phones';
+import { checkSession, expireSession } from '@/test/signIn';
 import { deleteAccount } from './deleteAccount';
 
 const getStatus = (phone) => phone.session.state.getState().status;
@@ -65,10 +66,41 @@ describe('deleteAccount', () => {
     await deleteAccount(phone.session);
     phone.network.interceptor = null;
 
-    await deleteAccount(phone.session, { isRetry: true });
+    await deleteAccount(phone.session);
 
     expect(getStatus(phone)).toBe('accountDeleted');
   });
+
+  it('completes at the next launch after every response was lost', async () => {
+    const phone = await createPhone();
+    failDeletions(phone, Infinity, { reachesServer: true });
+    await deleteAccount(phone.session);
+
+    await phone.restart();
+    await checkSession(phone);
+
+    expect(getStatus(phone)).toBe('accountDeleted');
+    expect(hasLocalJournal(phone)).toBe(false);
+  });
+
+  it.each([
+    ['in the same launch', async () => undefined],
+    ['after a restart', (phone) => phone.restart()],
+  ])(
+    'keeps the journal at a later 401 once the account was seen to exist %s',
+    async (_name, prepareLaunch) => {
+      const phone = await createPhone();
+      failDeletions(phone, Infinity, { reachesServer: false });
+      await deleteAccount(phone.session);
+      await prepareLaunch(phone);
+      await phone.synchronize();
+
+      await expireSession(phone);
+
+      expect(getStatus(phone)).toBe('signedOut');
+      expect(hasLocalJournal(phone)).toBe(true);
+    },
+  );
 
   it('rejects with network_error while offline', async () => {
     const phone = await createPhone();

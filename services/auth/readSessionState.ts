@@ -18,6 +18,7 @@ import {
 } from './accountStorage';
 import { runTransition, type Session, type SessionState } from './sessionState';
 import { readSignedOutState } from './signInRequest';
+import { clearDeletionFlagOnSuccess, isDeletionUnconfirmed } from './unconfirmedDeletion';
 
 const OFFLINE_DEPENDENCIES: Pick<Dependencies, 'fetch' | 'connectivity'> = {
   fetch: () => Promise.reject(new Error('An orphaned journal sends no requests')),
@@ -43,6 +44,9 @@ export async function readSessionState(session: Session): Promise<SessionState> 
 
   const onSessionExpired = (): void => void expireSession(session, user);
   const account = createAccount(dependencies, sessionToken, user, onSessionExpired);
+  if (await isDeletionUnconfirmed(dependencies, user.id)) {
+    clearDeletionFlagOnSuccess(dependencies, user.id, account.api);
+  }
   const orphanedJournal = await openOrphanedJournal(dependencies, user);
   if (orphanedJournal) return { status: 'orphanedJournal', account, journal: orphanedJournal };
   return openAccount(dependencies, account, storedKey);
@@ -84,10 +88,14 @@ async function openOrphanedJournal(
   return openJournal(offlineDependencies, createApiClient(offlineDependencies), deletedUser, keys);
 }
 
-/** Keeps the key and the journal, so waiting pages are sent after the next sign-in. */
+/** Keeps the key and the waiting pages for the next sign-in, unless this phone deleted the account. */
 function expireSession(session: Session, user: User): Promise<void> {
   const { dependencies } = session;
   return runTransition(session, async () => {
+    if (await isDeletionUnconfirmed(dependencies, user.id)) {
+      await deleteAccountData(dependencies, user.id);
+      return { status: 'accountDeleted' };
+    }
     await dependencies.secretStore.deleteItem(getSecretKey('sessionToken', user.id));
     return readSessionState(session);
   });
