@@ -1,5 +1,5 @@
 import { format } from 'date-fns';
-import { importImage } from '@/services/imports/importImage';
+import { DraftBatch } from '@/services/imports/draftBatch';
 import type { Journal } from '@/services/journal/types';
 import { countPages } from '@/services/pages/pageRows';
 import { getToday } from '@/services/settings/settings';
@@ -20,5 +20,10 @@ export async function addSamplePage(journal: Journal, devApi: DevApi): Promise<v
   const heading = format(clock.getCurrentTime(), 'EEE d MMM, HH:mm:ss');
   const image = await devApi.drawSamplePage(`${heading}\n${text}`);
   const uri = await temporaryFiles.createFile('sample-page.jpg', image);
-  await importImage(journal, uri, getToday(journal));
+
+  const batch = new DraftBatch(journal);
+  await batch.addFiles([{ uri, name: null }]);
+  const result = await batch.saveDrafts({ entryDate: getToday(journal), usesWrittenDates: false });
+  const [rejection] = result.rejections;
+  if (rejection) throw new Error(`The sample page was rejected with ${rejection.errorCode}`);
 }

@@ -2,7 +2,7 @@ import { v5 as deriveUuid } from 'uuid';
 import { getErrorCode } from '../errors';
 import type { JobDefinition } from '../jobs/jobDefinition';
 import { isJobCurrent } from '../jobs/jobQueue';
-import { addDraftPage } from './importImage';
+import { addDraftPage } from './addDraftPage';
 import { deleteQueuedPdf, readPdfContent, readPdfMetadata } from './pdfQueue';
 import { deleteSourceFiles } from './sourceFile';
 import { splitPdf } from './splitPdf';

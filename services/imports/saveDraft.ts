@@ -3,7 +3,7 @@ import { MAX_PDF_PAGE_COUNT } from '@/constants/limits';
 import type { IsoDate } from '@/utils/dates';
 import type { Journal } from '../journal/types';
 import type { Draft } from './drafts';
-import { addDraftPage } from './importImage';
+import { addDraftPage } from './addDraftPage';
 import { enqueuePdf } from './pdfQueue';
 
 export interface DateChoice {
