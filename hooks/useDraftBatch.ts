@@ -7,6 +7,6 @@ import { useJournal } from './useJournal';
 export function useDraftBatch(): BatchState & { batch: DraftBatch } {
   const journal = useJournal();
   const [batch] = useState(() => new DraftBatch(journal));
-  useEffect(() => () => void batch.discardDrafts(), [batch]);
+  useEffect(() => () => void batch.closeDrafts(), [batch]);
   return { batch, ...useStore(batch.state) };
 }

@@ -5,7 +5,6 @@ import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { translate } from '@/locales';
 import type { Draft } from '@/services/imports/drafts';
-import type { PickedFile } from '@/services/imports/filePicker';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Header } from '../ui/Header';
@@ -21,7 +20,8 @@ interface Props {
   drafts: Draft[];
   isBusy: boolean;
   error: Error | null;
-  onCapture: (takePhoto: () => Promise<PickedFile[]>) => void;
+  /** `takePhoto` resolves with the URI of a temporary file. */
+  onCapture: (takePhoto: () => Promise<string | undefined>) => void;
   onOpenLibrary: () => void;
   onClose: () => void;
 }
@@ -39,10 +39,10 @@ export function CameraScreen({
   const [isTorchOn, setIsTorchOn] = useState(false);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
-  async function takePhoto(): Promise<PickedFile[]> {
+  async function takePhoto(): Promise<string | undefined> {
     void impactAsync();
     const photo = await cameraRef.current?.takePictureAsync({ quality: PHOTO_QUALITY });
-    return photo ? [{ uri: photo.uri, name: null }] : [];
+    return photo?.uri;
   }
 
   if (status === 'failed') {

@@ -4,12 +4,13 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useDeferredPaywall } from '@/hooks/useDeferredPaywall';
 import { useDraftBatch } from '@/hooks/useDraftBatch';
+import { useJournal } from '@/hooks/useJournal';
 import { useJournalMutation } from '@/hooks/useJournalQuery';
 import { useRecoveredImages } from '@/hooks/useRecoveredImages';
-import { useDependencies } from '@/hooks/useSession';
 import { useToday } from '@/hooks/useToday';
 import { translate } from '@/locales';
 import type { PickedFile } from '@/services/imports/filePicker';
+import { backUpPhoto } from '@/services/imports/photoBackups';
 import type { DateChoice } from '@/services/imports/saveDraft';
 import { trackSystemDialog } from '@/services/lock/systemDialogs';
 import { isEntryDate, type IsoDate } from '@/utils/dates';
@@ -25,7 +26,8 @@ import { SavingScreen } from './SavingScreen';
 
 /** Add Page, the camera and Review are steps of one route, so one guard covers every way out. */
 export function CaptureFlow(): ReactNode {
-  const { filePicker } = useDependencies();
+  const journal = useJournal();
+  const { filePicker } = journal.dependencies;
   const initialDate = useInitialDate();
   const { batch, drafts, progress } = useDraftBatch();
   const [, requestCameraPermission] = useCameraPermissions({ get: false });
@@ -44,7 +46,10 @@ export function CaptureFlow(): ReactNode {
   const isFinished = isSaved && saving.data?.rejections.length === 0;
 
   useDeferredPaywall();
-  useRecoveredImages(openFiles);
+  useRecoveredImages((files, entryDate) => {
+    if (entryDate) setDateChoice({ entryDate, usesWrittenDates: false });
+    openFiles(async () => files);
+  });
   useEffect(() => {
     if (isFinished) navigateToSavedPages(dateChoice, initialDate);
   }, [isFinished, dateChoice, initialDate]);
@@ -61,6 +66,13 @@ export function CaptureFlow(): ReactNode {
     }
     setCameraState('closed');
     openFiles(source === 'library' ? filePicker.pickImages : filePicker.pickDocuments);
+  }
+
+  function capturePhoto(takePhoto: () => Promise<string | undefined>): void {
+    openFiles(async () => {
+      const uri = await takePhoto();
+      return uri ? [await backUpPhoto(journal, uri, dateChoice.entryDate)] : [];
+    });
   }
 
   function closeRejections(): void {
@@ -85,7 +97,7 @@ export function CaptureFlow(): ReactNode {
           drafts={drafts}
           isBusy={opening.isPending}
           error={opening.error}
-          onCapture={openFiles}
+          onCapture={capturePhoto}
           onOpenLibrary={() => openSource('library')}
           onClose={() => setCameraState('closed')}
         />

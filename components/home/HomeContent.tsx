@@ -34,6 +34,15 @@ export function HomeContent({ view }: { view: HomeView }): ReactNode {
           onPress={() => router.push(`/sources/${kind}`)}
         />
       ))}
+      {view.unsavedPhotoCount > 0 && (
+        <ListRow
+          icon="camera-outline"
+          title={translate('home.unsavedPhotos.title', { count: view.unsavedPhotoCount })}
+          subtitle={translate('home.unsavedPhotos.message')}
+          subtitleColor="accent"
+          onPress={() => router.push('/add')}
+        />
+      )}
       <TodayCard today={today} />
       <TodayPagesRow today={today} />
       <View style={styles.recentDays}>

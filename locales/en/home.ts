@@ -17,6 +17,10 @@ export const home = {
     done: 'See what we read',
   },
   pendingPages: { one: '1 page pending', other: '%{count} pages pending' },
+  unsavedPhotos: {
+    title: { one: '1 photo not added yet', other: '%{count} photos not added yet' },
+    message: 'Pick up where you left off',
+  },
   recentDays: 'Last 7 days',
   week: 'Week',
   month: 'Month',

@@ -1,6 +1,7 @@
 import { eq, isNull, or } from 'drizzle-orm';
 import { readResponse } from '../api/client';
 import { pages, type JobType } from '../database/schema';
+import { listPhotoBackups } from '../imports/photoBackups';
 import { listJobs } from '../jobs/jobQueue';
 import type { Journal, Store } from '../journal/types';
 import { countPages } from '../pages/pageRows';
@@ -25,8 +26,9 @@ interface UnsentData {
 }
 
 export async function readUnsentData(store: Store): Promise<UnsentData> {
+  const isUnsent = or(isNull(pages.version), eq(pages.isImageUnsent, true));
   return {
-    pageCount: await countPages(store, or(isNull(pages.version), eq(pages.isImageUnsent, true))),
+    pageCount: (await countPages(store, isUnsent)) + (await listPhotoBackups(store)).length,
     hasChanges: (await listJobs(store, CHANGE_JOB_TYPES)).length > 0,
   };
 }

@@ -19,7 +19,8 @@ const plaintextCaches = new WeakMap<JournalKeys, PlaintextCache>();
 
 /** Authenticated with the content, so one object cannot be substituted for another. */
 export interface ObjectName {
-  kind: RecordKind | 'transcript' | 'image' | 'thumbnail' | 'pdf' | 'keyCheck' | 'localValue';
+  kind:
+    RecordKind | 'transcript' | 'image' | 'thumbnail' | 'photo' | 'pdf' | 'keyCheck' | 'localValue';
   id: string;
 }
 

@@ -4,6 +4,7 @@ import type { Journal } from '../journal/types';
 import type { Draft } from './drafts';
 import type { PickedFile } from './filePicker';
 import { isDuplicateDraft, openFile } from './openFile';
+import { deletePhotoBackup } from './photoBackups';
 import { createBatchCursor, saveDraft, type DateChoice } from './saveDraft';
 import { deleteSourceFiles } from './sourceFile';
 
@@ -33,7 +34,7 @@ export interface SaveResult {
   rejections: Rejection[];
 }
 
-/** The pages in review. Owns their temporary files, and deletes each when no draft uses it. */
+/** The pages in review. Deletes each temporary file and photo backup when no draft uses it. */
 export class DraftBatch {
   readonly state = createStore<BatchState>(() => ({ drafts: [], progress: null }));
 
@@ -61,13 +62,19 @@ export class DraftBatch {
     }
     this.state.setState({ progress: null });
     await this.deleteUnusedFiles(files);
-    return signal.aborted ? [] : rejections;
+    if (signal.aborted) return [];
+
+    // After an unexpected error the backups remain, so that the next batch opens them again.
+    const hasUnexpectedError = rejections.some(({ errorCode }) => errorCode === 'unknown_error');
+    if (!hasUnexpectedError) await this.deleteUnusedBackups(files);
+    return rejections;
   }
 
   async updateDrafts(update: (drafts: Draft[]) => Draft[]): Promise<void> {
     const previousDrafts = this.state.getState().drafts;
     this.state.setState({ drafts: update(previousDrafts) });
     await this.deleteUnusedFiles(previousDrafts);
+    await this.deleteUnusedBackups(previousDrafts);
   }
 
   removeDraft(draftId: string): Promise<void> {
@@ -101,12 +108,21 @@ export class DraftBatch {
     return result;
   }
 
-  /** Removes every draft, and stops a running `addFiles` or `saveDrafts`. */
-  discardDrafts(): Promise<void> {
+  /** Removes every draft, and stops a running `addFiles` or `saveDrafts`. Keeps the photo backups. */
+  async closeDrafts(): Promise<void> {
+    const { drafts } = this.state.getState();
     this.abortController.abort();
     this.abortController = new AbortController();
     this.cursor = createBatchCursor();
-    return this.updateDrafts(() => []);
+    this.state.setState({ drafts: [] });
+    await this.deleteUnusedFiles(drafts);
+  }
+
+  /** Like `closeDrafts`, but also deletes the photo backups. */
+  async discardDrafts(): Promise<void> {
+    const { drafts } = this.state.getState();
+    await this.closeDrafts();
+    await this.deleteUnusedBackups(drafts);
   }
 
   private async addFile(file: PickedFile, signal: AbortSignal): Promise<Rejection[]> {
@@ -132,14 +148,25 @@ export class DraftBatch {
     );
   }
 
+  private listUnusedFiles(files: PickedFile[]): PickedFile[] {
+    const usedUris = new Set(this.state.getState().drafts.map(({ uri }) => uri));
+    return files.filter(({ uri }) => !usedUris.has(uri));
+  }
+
   /** Never rejects: a file that cannot be deleted now is deleted at the next launch. */
   private deleteUnusedFiles(files: PickedFile[]): Promise<void> {
     const { dependencies } = this.journal;
-    const usedUris = new Set(this.state.getState().drafts.map(({ uri }) => uri));
-    const unusedFiles = files.filter(({ uri }) => !usedUris.has(uri));
-    return deleteSourceFiles(dependencies, unusedFiles).catch(
+    return deleteSourceFiles(dependencies, this.listUnusedFiles(files)).catch(
       dependencies.crashReporter.reportError,
     );
+  }
+
+  /** Never rejects: a backup that cannot be deleted is offered again with the next batch. */
+  private async deleteUnusedBackups(files: PickedFile[]): Promise<void> {
+    const { reportError } = this.journal.dependencies.crashReporter;
+    for (const { backupId } of this.listUnusedFiles(files)) {
+      if (backupId) await deletePhotoBackup(this.journal, backupId).catch(reportError);
+    }
   }
 
   /** Returns the code of `error`, and reports an unexpected one. */

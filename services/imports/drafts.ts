@@ -16,7 +16,7 @@ export interface Draft extends PickedFile, ImageEdit {
 }
 
 export function createDraft(
-  source: Pick<Draft, 'uri' | 'name' | 'format' | 'fileHash'>,
+  source: Pick<Draft, 'uri' | 'name' | 'backupId' | 'format' | 'fileHash'>,
   pdfPageIndex: number | null = null,
 ): Draft {
   return { ...source, ...NO_EDIT, id: generateUuid(), pdfPageIndex, isSpreadHalf: false };

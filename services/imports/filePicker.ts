@@ -2,6 +2,8 @@
 export interface PickedFile {
   uri: string;
   name: string | null;
+  /** Identifies the encrypted copy of a camera photo. */
+  backupId?: string;
 }
 
 /** Each function resolves with an empty array when the user cancels. */

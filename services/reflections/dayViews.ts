@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { shiftDate, type IsoDate } from '@/utils/dates';
 import { readLocalValue, writeLocalValue } from '../database/localValues';
+import { listPhotoBackups } from '../imports/photoBackups';
 import type { Journal } from '../journal/types';
 import { listJournalDates } from '../pages/journalDays';
 import { countPendingPages } from '../pages/pageViews';
@@ -20,6 +21,8 @@ export interface HomeView {
   recentDays: CalendarDay[];
   /** Of any date. */
   pendingPageCount: number;
+  /** Camera photos that were taken and neither saved nor discarded. */
+  unsavedPhotoCount: number;
   /** Dates up to today that have pages; it covers `recentDays`. */
   datesWithPages: IsoDate[];
   sources: SourceView[];
@@ -35,6 +38,7 @@ export async function readHomeView(journal: Journal, today: IsoDate): Promise<Ho
   const recentRange = { firstDate: shiftDate(today, 1 - RECENT_DAY_COUNT), lastDate: today };
   return {
     pendingPageCount: await countPendingPages(journal),
+    unsavedPhotoCount: (await listPhotoBackups(journal)).length,
     today: await readDayState(journal, today),
     recentDays: listCalendarDays(recentRange, (await listMirrors(journal, recentRange)).mirrors),
     datesWithPages: await listJournalDates(journal, today),

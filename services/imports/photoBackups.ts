@@ -1,0 +1,81 @@
+// Until it is saved, a camera photo has no copy outside the cache, which every launch clears. Its
+// backup is an encrypted file and an entry in one local value.
+import { v4 as generateUuid } from 'uuid';
+import { z } from 'zod';
+import type { IsoDate } from '@/utils/dates';
+import { decryptFile, encryptFile } from '../crypto/envelope';
+import { readLocalValue, writeLocalValue } from '../database/localValues';
+import type { Journal, Store } from '../journal/types';
+import type { PickedFile } from './filePicker';
+
+const backupSchema = z.object({ id: z.string(), entryDate: z.string() });
+const PHOTO_BACKUPS = { key: 'photoBackups', schema: z.array(backupSchema) };
+
+type PhotoBackup = z.output<typeof backupSchema>;
+
+interface RestoredPhoto extends PickedFile {
+  /** The date that was selected when the photo was taken. */
+  entryDate: IsoDate;
+}
+
+function getBackupPath({ keys }: Store, backupId: string): string {
+  return `${keys.userId}/${backupId}.photo`;
+}
+
+/** Lists the backups in the order in which their photos were taken. */
+export async function listPhotoBackups(store: Store): Promise<PhotoBackup[]> {
+  return (await readLocalValue(store, PHOTO_BACKUPS)) ?? [];
+}
+
+/** Backs up the temporary file at `uri`. After a failure, that file is deleted. */
+export async function backUpPhoto(
+  journal: Journal,
+  uri: string,
+  entryDate: IsoDate,
+): Promise<PickedFile> {
+  const { fileStore, imageCipher, temporaryFiles } = journal.dependencies;
+  const id = generateUuid();
+  try {
+    const photo = await temporaryFiles.readFile(uri);
+    const envelope = await encryptFile(imageCipher, journal.keys, { kind: 'photo', id }, photo);
+    await fileStore.writeFile(getBackupPath(journal, id), envelope);
+    await updateBackupList(journal, (backups) => [...backups, { id, entryDate }]);
+    return { uri, name: null, backupId: id };
+  } catch (error) {
+    await temporaryFiles.deleteFile(uri);
+    await fileStore.deleteFile(getBackupPath(journal, id));
+    throw error;
+  }
+}
+
+/** Decrypts each backup to a temporary file. The backups remain. */
+export async function restorePhotos(journal: Journal): Promise<RestoredPhoto[]> {
+  const { fileStore, imageCipher, temporaryFiles } = journal.dependencies;
+  const photos: RestoredPhoto[] = [];
+  for (const { id, entryDate } of await listPhotoBackups(journal)) {
+    const envelope = await fileStore.readFile(getBackupPath(journal, id));
+    if (envelope) {
+      const photo = await decryptFile(imageCipher, journal.keys, { kind: 'photo', id }, envelope);
+      const uri = await temporaryFiles.createFile(`${generateUuid()}.jpg`, photo);
+      photos.push({ uri, name: null, backupId: id, entryDate });
+    } else {
+      await deletePhotoBackup(journal, id);
+    }
+  }
+  return photos;
+}
+
+/** If the app is killed between the two steps, `restorePhotos` removes the entry. */
+export async function deletePhotoBackup(journal: Journal, backupId: string): Promise<void> {
+  await journal.dependencies.fileStore.deleteFile(getBackupPath(journal, backupId));
+  await updateBackupList(journal, (backups) => backups.filter(({ id }) => id !== backupId));
+}
+
+function updateBackupList(
+  journal: Journal,
+  update: (backups: PhotoBackup[]) => PhotoBackup[],
+): Promise<void> {
+  return journal.runTransaction(async (transaction) =>
+    writeLocalValue(transaction, PHOTO_BACKUPS, update(await listPhotoBackups(transaction))),
+  );
+}
