@@ -17,6 +17,8 @@ const NATIVE_MODULE_PATTERNS = [
   '@sentry/*',
   '@shopify/*',
 ];
+/** Metro does not remove unused exports, so the root module would load every function at launch. */
+const DATE_FNS_ROOT = { name: 'date-fns', message: 'Import from date-fns/<function>.' };
 
 const serverZone = { target: '.', from: './server' };
 const productionZones = [
@@ -60,6 +62,7 @@ module.exports = defineConfig([
     rules: {
       'import/no-restricted-paths': ['error', { zones: productionZones }],
       'no-console': 'error',
+      'no-restricted-imports': ['error', DATE_FNS_ROOT],
       'no-restricted-globals': ['error', '__DEV__'],
     },
   },
@@ -76,6 +79,11 @@ module.exports = defineConfig([
   {
     files: ['services/**', 'utils/**'],
     ignores: [...TEST_FILES, 'services/device/**'],
-    rules: { 'no-restricted-imports': ['error', { patterns: NATIVE_MODULE_PATTERNS }] },
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { paths: [DATE_FNS_ROOT], patterns: NATIVE_MODULE_PATTERNS },
+      ],
+    },
   },
 ]);

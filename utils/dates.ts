@@ -1,12 +1,10 @@
-import {
-  addDays,
-  addMonths,
-  endOfMonth,
-  formatISO,
-  parseISO,
-  startOfISOWeek,
-  subDays,
-} from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import { subDays } from 'date-fns/subDays';
 import { z } from 'zod';
 import { EARLIEST_ENTRY_DATE } from '@/constants/limits';
 

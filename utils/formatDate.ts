@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { translate } from '@/locales';
 import type { common } from '@/locales/en/common';
 import { getMonth, parseIsoDate, type DateRange, type IsoDate, type IsoMonth } from './dates';

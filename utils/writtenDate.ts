@@ -1,4 +1,4 @@
-import { isExists } from 'date-fns';
+import { isExists } from 'date-fns/isExists';
 import { EARLIEST_ENTRY_DATE } from '@/constants/limits';
 import { formatIsoDate, parseIsoDate, shiftDate, type IsoDate } from './dates';
 

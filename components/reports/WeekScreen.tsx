@@ -1,4 +1,4 @@
-import { differenceInCalendarISOWeeks } from 'date-fns';
+import { differenceInCalendarISOWeeks } from 'date-fns/differenceInCalendarISOWeeks';
 import type { ReactNode } from 'react';
 import { MIN_DAYS_FOR_WEEKLY_REPORT } from '@/constants/limits';
 import { useDateParameter } from '@/hooks/useDateParameter';

@@ -1,4 +1,5 @@
-import { differenceInMinutes, formatDistanceStrict } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { translate } from '@/locales';
 import type { ConnectedSource, SourceView } from '@/services/sources/sourceViews';

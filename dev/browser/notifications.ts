@@ -1,4 +1,6 @@
-import { addDays, isFuture, set } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { isFuture } from 'date-fns/isFuture';
+import { set } from 'date-fns/set';
 import type { DailyNotification, Notifications } from '@/services/reminder/notifications';
 
 const pressEvents = new EventTarget();

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { DraftBatch } from '@/services/imports/draftBatch';
 import type { Journal } from '@/services/journal/types';
 import { countPages } from '@/services/pages/pageRows';

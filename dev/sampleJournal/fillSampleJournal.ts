@@ -1,5 +1,7 @@
 import { Semaphore } from 'async-mutex';
-import { addMinutes, addSeconds, min } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { addSeconds } from 'date-fns/addSeconds';
+import { min } from 'date-fns/min';
 import { computeKeyedHash } from '@/services/crypto/keys';
 import { pages } from '@/services/database/schema';
 import type { Journal, Store, Transaction } from '@/services/journal/types';

@@ -1,4 +1,4 @@
-import { hoursToMilliseconds } from 'date-fns';
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { createPhone } from '@/test/phones';
 import { verifyAccess } from './access';

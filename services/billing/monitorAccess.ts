@@ -1,4 +1,4 @@
-import { hoursToMilliseconds } from 'date-fns';
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import type { Middleware } from 'openapi-fetch';
 import type { Journal } from '../journal/types';
 import { recordFailedVerification, verifyAccess } from './access';

@@ -1,4 +1,4 @@
-import { differenceInCalendarDays } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { z } from 'zod';
 import { parseIsoDate, type IsoDate } from '@/utils/dates';
 import { convertWrittenDate, type WrittenDate } from '@/utils/writtenDate';

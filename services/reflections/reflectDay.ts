@@ -1,4 +1,4 @@
-import { setHours } from 'date-fns';
+import { setHours } from 'date-fns/setHours';
 import { parseIsoDate } from '@/utils/dates';
 import { readResponse } from '../api/client';
 import { isReadable, type Decrypted } from '../crypto/envelope';

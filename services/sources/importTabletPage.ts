@@ -1,4 +1,4 @@
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 import { between } from 'drizzle-orm';
 import { getEntryDate, type IsoDate } from '@/utils/dates';
 import type { ApiSchemas } from '../api/types';

@@ -1,4 +1,4 @@
-import { addMilliseconds } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { getDayRange, type DateRange } from '@/utils/dates';
 import { readResponse } from '../api/client';
 import type { ApiSchemas } from '../api/types';
