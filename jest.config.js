@@ -18,6 +18,8 @@ function createProject(platform) {
     resolver: 'react-native-worklets/jest/resolver',
     // `renderRouter` installs fake timers, and Node's `clearImmediate` hangs on a fake handle.
     fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate'] },
+    // A global is slow to look up in Jest's sandbox, and Drizzle and React use these constantly.
+    sandboxInjectedGlobals: ['Array', 'Math', 'Object'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
     modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/dist/', '<rootDir>/dev/dist/'],
     transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],

@@ -16,6 +16,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'server',
+          globalSetup: 'test/buildServer.ts',
           include: ['{src,dev,scripts,test}/**/*.test.ts'],
           exclude: [SAMPLE_TESTS],
         },

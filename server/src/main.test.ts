@@ -12,7 +12,7 @@ import { createTestDeployment } from '../test/testDeployment.js';
 const deployment = await createTestDeployment();
 
 async function expectStartFailure(overrides, expectedText) {
-  const { exitCode, output } = await deployment.spawnEntry('src/main.ts', overrides).waitForExit();
+  const { exitCode, output } = await deployment.spawnServer(overrides).waitForExit();
   expect(output.trimEnd().split('\n')).toEqual([expect.stringContaining(expectedText)]);
   expect(exitCode).toBe(1);
 }

@@ -2,14 +2,14 @@ import supertest from 'supertest';
 import { afterAll, onTestFinished } from 'vitest';
 import { createDeployment } from './deployment.js';
 
-/** Lets the calling test file run production entries as child processes. Await it at the top level. */
+/** Lets the calling test file run the built server as a child process. Await it at the top level. */
 export async function createTestDeployment() {
   const deployment = await createDeployment();
   afterAll(() => deployment.remove());
 
   /** The process is killed when the test finishes. */
-  function spawnEntry(entryPath: string, overrides?: NodeJS.ProcessEnv) {
-    const nodeProcess = deployment.spawnProcess(['--import', 'tsx', entryPath], overrides);
+  function spawnServer(overrides?: NodeJS.ProcessEnv) {
+    const nodeProcess = deployment.spawnProcess(['dist/main.js'], overrides);
     onTestFinished(async () => {
       await nodeProcess.kill('SIGKILL');
     });
@@ -17,11 +17,11 @@ export async function createTestDeployment() {
   }
 
   async function startInstance(overrides?: NodeJS.ProcessEnv) {
-    const nodeProcess = spawnEntry('src/main.ts', overrides);
+    const nodeProcess = spawnServer(overrides);
     const url = await nodeProcess.waitForUrl();
     const createClient = (token: string) => supertest.agent(url).auth(token, { type: 'bearer' });
     return { ...nodeProcess, url, createClient };
   }
 
-  return { ...deployment, spawnEntry, startInstance };
+  return { ...deployment, spawnServer, startInstance };
 }

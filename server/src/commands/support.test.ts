@@ -5,18 +5,14 @@ import { describe, expect, it } from 'vitest';
 import { DAY_MS } from '../../test/systemTime.js';
 import { startTestServer } from '../../test/testServer.js';
 
-const COMMAND_PATH = fileURLToPath(new URL('support.ts', import.meta.url));
+const COMMAND_PATH = fileURLToPath(new URL('../../dist/commands/support.js', import.meta.url));
 
 const server = await startTestServer();
 
 function runSupport(...commandArguments) {
-  return promisify(execFile)(
-    process.execPath,
-    ['--import=tsx', COMMAND_PATH, ...commandArguments],
-    {
-      env: { DATABASE_URL: server.dependencies.config.DATABASE_URL },
-    },
-  );
+  return promisify(execFile)(process.execPath, [COMMAND_PATH, ...commandArguments], {
+    env: { DATABASE_URL: server.dependencies.config.DATABASE_URL },
+  });
 }
 
 describe('the support command', () => {

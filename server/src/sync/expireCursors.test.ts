@@ -14,7 +14,7 @@ describe('expireCursors', () => {
     const { client } = await server.createUser();
     const { cursor } = (await client.get('/pages')).body;
 
-    const nodeArguments = ['--import', 'tsx', 'src/commands/expireCursors.ts'];
+    const nodeArguments = ['dist/commands/expireCursors.js'];
     const command = spawnNodeProcess(nodeArguments, { DATABASE_URL: config.DATABASE_URL });
 
     expect(await command.waitForExit()).toMatchObject({ exitCode: 0 });
