@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { fonts, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { useSession } from '@/hooks/useSession';
 import { translate } from '@/locales';
 import { signInWithCode } from '@/services/auth/signIn';
 import { Button } from '../ui/Button';
-import { TextField } from '../ui/TextField';
+import { CodeField } from '../ui/CodeField';
 import { describeFieldError } from './describeFieldError';
 
 export function CodeForm({ email }: { email: string }): ReactNode {
@@ -25,19 +25,14 @@ export function CodeForm({ email }: { email: string }): ReactNode {
 
   return (
     <>
-      <TextField
+      <CodeField
         label={translate('auth.inbox.codeLabel')}
         placeholder={translate('auth.inbox.codePlaceholder')}
         value={code}
         onChangeText={changeCode}
         onSubmitEditing={submitCode}
         errorMessage={describeFieldError(signIn.error, 'auth.inbox.codeIncomplete')}
-        enterKeyHint="go"
-        keyboardType="ascii-capable"
         autoCapitalize="characters"
-        autoComplete="one-time-code"
-        autoCorrect={false}
-        style={styles.code}
       />
       <Button
         label={translate('auth.inbox.submitCode')}
@@ -51,6 +46,5 @@ export function CodeForm({ email }: { email: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  code: { fontFamily: fonts.sansStrong, fontSize: 18, letterSpacing: 4 },
   submit: { marginTop: spacing.xs },
 });

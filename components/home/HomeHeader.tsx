@@ -48,7 +48,7 @@ export function HomeHeader({ today, pendingPageCount }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { marginBottom: spacing.xs },
+  header: { marginTop: -spacing.xs },
   bar: { flexDirection: 'row', alignItems: 'center', marginRight: -11 },
   titleRow: {
     flexDirection: 'row',

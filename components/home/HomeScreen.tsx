@@ -1,7 +1,4 @@
 import type { ReactNode } from 'react';
-import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, sizes, spacing } from '@/constants/theme';
 import { useJournalMutation } from '@/hooks/useJournalQuery';
 import { useHomeView } from '@/hooks/useReflection';
 import { useToday } from '@/hooks/useToday';
@@ -18,44 +15,27 @@ export function HomeScreen(): ReactNode {
   const today = useToday();
   const query = useHomeView(today);
   const refresh = useJournalMutation(refreshJournal);
-  const insets = useSafeAreaInsets();
   // An empty day has the button in its card.
   const hasFooter = query.data !== undefined && query.data.today.status !== 'empty';
 
   return (
-    <Screen isScrollable={false} footer={hasFooter && <AddPageButton />}>
-      <ScrollView
-        contentContainerStyle={[
-          styles.content,
-          { paddingBottom: spacing.md + (hasFooter ? 0 : insets.bottom) },
-        ]}
-        refreshControl={
-          <RefreshControl
-            refreshing={refresh.isPending}
-            onRefresh={() => refresh.mutate()}
-            tintColor={colors.accent}
-            colors={[colors.accent]}
-            progressBackgroundColor={colors.surfaceRaised}
-          />
+    <Screen
+      footer={hasFooter && <AddPageButton />}
+      isRefreshing={refresh.isPending}
+      onRefresh={() => refresh.mutate()}
+    >
+      <HomeHeader today={today} pendingPageCount={query.data?.pendingPageCount ?? 0} />
+      <QueryResult
+        query={query}
+        placeholder={
+          <Skeleton>
+            <SkeletonBlock height={MIRROR_CARD_HEIGHT} />
+            <SkeletonBlock height={72} />
+          </Skeleton>
         }
       >
-        <HomeHeader today={today} pendingPageCount={query.data?.pendingPageCount ?? 0} />
-        <QueryResult
-          query={query}
-          placeholder={
-            <Skeleton>
-              <SkeletonBlock height={MIRROR_CARD_HEIGHT} />
-              <SkeletonBlock height={72} />
-            </Skeleton>
-          }
-        >
-          {(view) => <HomeContent view={view} />}
-        </QueryResult>
-      </ScrollView>
+        {(view) => <HomeContent view={view} />}
+      </QueryResult>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: 12, paddingHorizontal: sizes.screenPadding, paddingTop: spacing.xs },
-});

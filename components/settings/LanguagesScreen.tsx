@@ -1,6 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 import { MAX_LANGUAGE_COUNT } from '@/constants/limits';
 import { sizes, spacing } from '@/constants/theme';
 import { useSettings } from '@/hooks/useJournal';
@@ -17,13 +16,13 @@ import { EmptyState } from '../ui/EmptyState';
 import { Header } from '../ui/Header';
 import { ErrorNotice, Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
+import { ScreenList } from '../ui/ScreenList';
 import { SearchField } from '../ui/SearchField';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { MirrorLanguageRow } from './MirrorLanguageRow';
 
 export function LanguagesScreen(): ReactNode {
-  const insets = useSafeAreaInsets();
   const { languages } = useSettings();
   // The order is fixed when the screen opens, so that no row moves when it is pressed.
   const [initialLanguages] = useState(languages);
@@ -101,12 +100,10 @@ export function LanguagesScreen(): ReactNode {
           onChangeText={handleQueryChange}
         />
       </View>
-      <FlatList
+      <ScreenList
         data={searchLanguages(query, initialLanguages)}
         keyExtractor={(code) => code}
         renderItem={renderLanguage}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         ListHeaderComponent={query === '' ? listHeader : null}
         ListEmptyComponent={
           <EmptyState
@@ -115,7 +112,7 @@ export function LanguagesScreen(): ReactNode {
             message={translate('settings.languages.noMatchMessage')}
           />
         }
-        contentContainerStyle={[styles.list, { paddingBottom: insets.bottom + spacing.md }]}
+        contentContainerStyle={styles.list}
       />
     </Screen>
   );
@@ -123,12 +120,7 @@ export function LanguagesScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: sizes.screenPadding, paddingVertical: spacing.sm },
-  list: {
-    flexGrow: 1,
-    gap: spacing.sm,
-    paddingHorizontal: sizes.screenPadding,
-    paddingTop: spacing.sm,
-  },
+  list: { gap: spacing.sm },
   listHeader: { gap: 12 },
   nativeName: { maxWidth: '45%' },
 });

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useSettings } from '@/hooks/useJournal';
-import { useSessionState } from '@/hooks/useSession';
+import { useSignedInUser } from '@/hooks/useSession';
 import { translate } from '@/locales';
 import { getLanguageName } from '@/utils/languages';
 import { SessionRows } from '../auth/SessionRows';
@@ -17,7 +17,7 @@ import { ReminderRows } from './ReminderRows';
 
 export function SettingsScreen(): ReactNode {
   const { languages } = useSettings();
-  const sessionState = useSessionState();
+  const email = useSignedInUser()?.email;
 
   return (
     <Screen header={<Header title={translate('settings.title')} />}>
@@ -53,13 +53,7 @@ export function SettingsScreen(): ReactNode {
       </Section>
 
       <Section title={translate('settings.sections.account')}>
-        {'account' in sessionState && (
-          <ListRow
-            icon="mail-outline"
-            title={translate('settings.signedInAs')}
-            subtitle={sessionState.account.user.email}
-          />
-        )}
+        <ListRow icon="mail-outline" title={translate('settings.signedInAs')} subtitle={email} />
         <SubscriptionRow />
         <SessionRows />
         <ListRow

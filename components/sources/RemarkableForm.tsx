@@ -5,9 +5,9 @@ import { colors, radii } from '@/constants/theme';
 import { translate } from '@/locales';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { CodeField } from '../ui/CodeField';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
-import { CodeField } from './CodeField';
 import { ConnectForm, type ConnectStepProps } from './ConnectForm';
 import { useCodeSubmission } from './useCodeSubmission';
 

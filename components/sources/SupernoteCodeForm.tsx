@@ -4,8 +4,8 @@ import { useJournalMutation } from '@/hooks/useJournalQuery';
 import { translate } from '@/locales';
 import { connectSource } from '@/services/sources/sourceActions';
 import { Button } from '../ui/Button';
+import { CodeField } from '../ui/CodeField';
 import { ErrorNotice, Notice } from '../ui/Notice';
-import { CodeField } from './CodeField';
 import { ConnectForm, type ConnectStepProps } from './ConnectForm';
 import { useCodeSubmission } from './useCodeSubmission';
 

@@ -1,6 +1,13 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { createContext, useContext, type ReactNode, type Ref } from 'react';
-import { Image, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Image,
+  KeyboardAvoidingView,
+  RefreshControl,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, gradients, sizes, spacing } from '@/constants/theme';
 
@@ -14,6 +21,9 @@ interface Props {
   /** False for content that scrolls itself or fills the screen; it then gets no padding. */
   isScrollable?: boolean;
   scrollViewRef?: Ref<ScrollView>;
+  /** Enables pull to refresh. */
+  onRefresh?: () => void;
+  isRefreshing?: boolean;
   children?: ReactNode;
 }
 
@@ -22,11 +32,22 @@ export function Screen({
   footer,
   isScrollable = true,
   scrollViewRef,
+  onRefresh,
+  isRefreshing = false,
   children,
 }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const banner = useContext(ScreenBannerContext);
   const bottomPadding = Math.max(insets.bottom, spacing.md);
+  const refreshControl = onRefresh && (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={onRefresh}
+      tintColor={colors.accent}
+      colors={[colors.accent]}
+      progressBackgroundColor={colors.surfaceRaised}
+    />
+  );
 
   return (
     // Android does not resize an edge-to-edge window for the keyboard, so both platforms pad.
@@ -47,6 +68,7 @@ export function Screen({
       {isScrollable ? (
         <ScrollView
           ref={scrollViewRef}
+          refreshControl={refreshControl}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.scrollContent,

@@ -9,14 +9,17 @@ const WINDOW_SIZE = 5;
 const ROW_HEIGHT = 84;
 
 /** A virtualised list that fills a `Screen` whose `isScrollable` is false. */
-export function ScreenList<Item>(listProps: FlatListProps<Item>): ReactNode {
+export function ScreenList<Item>({
+  contentContainerStyle,
+  ...listProps
+}: FlatListProps<Item>): ReactNode {
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
   return (
     <FlatList
       windowSize={WINDOW_SIZE}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { paddingBottom }]}
+      contentContainerStyle={[styles.content, { paddingBottom }, contentContainerStyle]}
       {...listProps}
     />
   );
