@@ -1,9 +1,9 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { refreshJournal } from '@/services/journal/refreshJournal';
 import type { Journal } from '@/services/journal/types';
 import { watchJournal } from '@/services/journal/watchJournal';
+import { subscribeToAppState } from './subscribeToAppState';
 import { JOURNAL_QUERY_KEY } from './useJournalQuery';
 
 /** Refetches the journal queries after a commit, and when a job starts or ends. */
@@ -27,14 +27,12 @@ export function useJournalRefresh(journal: Journal | null): void {
       refreshJournal(journal).catch(journal.dependencies.crashReporter.reportError);
     };
     startRefresh();
-    const appStateSubscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') startRefresh();
-    });
+    const unsubscribeFromAppState = subscribeToAppState('active', startRefresh);
     const unsubscribeFromJobs = journal.jobRunner.state.subscribe(({ isOnline }, previous) => {
       if (isOnline && !previous.isOnline) startRefresh();
     });
     return () => {
-      appStateSubscription.remove();
+      unsubscribeFromAppState();
       unsubscribeFromJobs();
     };
   }, [journal]);

@@ -7,7 +7,6 @@ import {
 } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import {
   deleteReminder,
   readReminderState,
@@ -16,19 +15,12 @@ import {
   type Reminder,
   type ReminderState,
 } from '@/services/reminder/reminder';
+import { subscribeToAppState } from './subscribeToAppState';
 import { useIsAccountAbsent } from './useIsAccountAbsent';
 import { useJournal } from './useJournal';
 import { useDependencies } from './useSession';
 
 const REMINDER_QUERY_KEY = ['reminder'];
-
-/** The notification permission and the time zone change while the app is in the background. */
-function subscribeToForeground(listener: () => void): () => void {
-  const subscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'active') listener();
-  });
-  return () => subscription.remove();
-}
 
 export function useReminderState(): UseQueryResult<ReminderState> {
   const dependencies = useDependencies();
@@ -38,7 +30,8 @@ export function useReminderState(): UseQueryResult<ReminderState> {
     staleTime: 0,
   });
   const { refetch } = query;
-  useEffect(() => subscribeToForeground(() => void refetch()), [refetch]);
+  // The permission can change while the app is in the background.
+  useEffect(() => subscribeToAppState('active', () => void refetch()), [refetch]);
   return query;
 }
 
@@ -63,7 +56,7 @@ export function useReminderScheduling(): void {
     }
     const startRescheduling = (): void => void rescheduleReminder(dependencies).catch(reportError);
     startRescheduling();
-    return subscribeToForeground(startRescheduling);
+    return subscribeToAppState('active', startRescheduling);
   }, [dependencies, isAccountAbsent]);
 }
 

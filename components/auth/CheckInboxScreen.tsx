@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, type ReactNode } from 'react';
-import { BackHandler } from 'react-native';
 import { useSession, useSessionState } from '@/hooks/useSession';
 import { translate } from '@/locales';
 import type { SignInRequest } from '@/services/auth/accountStorage';
@@ -10,6 +9,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { ErrorNotice } from '../ui/Notice';
+import { overrideBackButton } from '../ui/overrideBackButton';
 import { Screen } from '../ui/Screen';
 import { CodeForm } from './CodeForm';
 import { ResendButton } from './ResendButton';
@@ -26,15 +26,7 @@ function CheckInbox({ request }: { request: SignInRequest }): ReactNode {
   });
 
   // Welcome is not beneath this screen, so Android's back button would close the app.
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        cancelRequest();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [cancelRequest]),
-  );
+  useFocusEffect(useCallback(() => overrideBackButton(cancelRequest), [cancelRequest]));
 
   return (
     <Screen footer={<CodeForm email={request.email} />}>

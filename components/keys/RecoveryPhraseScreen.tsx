@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
-import { AppState } from 'react-native';
+import { subscribeToAppState } from '@/hooks/subscribeToAppState';
 import { useJournal } from '@/hooks/useJournal';
 import { translate } from '@/locales';
 import { revealRecoveryPhrase } from '@/services/auth/revealPhrase';
@@ -20,10 +20,7 @@ export function RecoveryPhraseScreen(): ReactNode {
   // Listens only while the words are shown: Android's passcode prompt also backgrounds the app.
   useEffect(() => {
     if (!words) return undefined;
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'background') hideWords();
-    });
-    return () => subscription.remove();
+    return subscribeToAppState('background', hideWords);
   }, [hideWords, words]);
 
   const header = <Header title={translate('keys.reveal.title')} />;

@@ -3,21 +3,17 @@ import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { translate } from '@/locales';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
+import { overrideBackButton } from '../ui/overrideBackButton';
 import { Screen } from '../ui/Screen';
 
 export function LockScreen({ onUnlock }: { onUnlock: () => void }): ReactNode {
   // Neither the keyboard nor Android's back button may reach the screens beneath.
   useEffect(() => {
     Keyboard.dismiss();
-    const subscriptions = [
-      Keyboard.addListener('keyboardDidShow', Keyboard.dismiss),
-      BackHandler.addEventListener('hardwareBackPress', () => {
-        BackHandler.exitApp();
-        return true;
-      }),
-    ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
+    const subscription = Keyboard.addListener('keyboardDidShow', Keyboard.dismiss);
+    return () => subscription.remove();
   }, []);
+  useEffect(() => overrideBackButton(() => BackHandler.exitApp()), []);
 
   const title = translate('settings.appLock.lockedTitle');
   return (

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { AppState } from 'react-native';
+import { subscribeToAppState } from '@/hooks/subscribeToAppState';
 import { useSession } from '@/hooks/useSession';
 import { translate } from '@/locales';
 import { loadSession } from '@/services/auth/sessionLifecycle';
@@ -11,12 +11,7 @@ export function StorageUnavailableScreen(): ReactNode {
   const session = useSession();
 
   // iOS can launch the app in the background while the phone, and so the keychain, is locked.
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') void loadSession(session);
-    });
-    return () => subscription.remove();
-  }, [session]);
+  useEffect(() => subscribeToAppState('active', () => void loadSession(session)), [session]);
 
   return (
     <Screen

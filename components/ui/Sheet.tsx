@@ -1,7 +1,6 @@
 import { Portal } from '@gorhom/portal';
 import { useEffect, type ReactNode } from 'react';
 import {
-  BackHandler,
   Keyboard,
   KeyboardAvoidingView,
   Pressable,
@@ -14,6 +13,7 @@ import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { translate } from '@/locales';
 import { FadeInView } from './FadeInView';
 import { IconButton } from './IconButton';
+import { overrideBackButton } from './overrideBackButton';
 import { registerOpenSheet } from './SheetHost';
 import { Text } from './Text';
 
@@ -43,13 +43,7 @@ function SheetPanel({ title, onClose, children }: Omit<Props, 'isOpen'>): ReactN
   useEffect(() => registerOpenSheet(), []);
   // `KeyboardAvoidingView` does not know about a keyboard that opened before it mounted.
   useEffect(() => Keyboard.dismiss(), []);
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useEffect(() => overrideBackButton(onClose), [onClose]);
 
   return (
     <KeyboardAvoidingView

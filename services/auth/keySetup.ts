@@ -1,11 +1,10 @@
 import { selectSupportedLanguages } from '@/utils/languages';
 import { readResponse } from '../api/client';
-import { createKeyCheck } from '../crypto/keyCheck';
 import { deriveKeys } from '../crypto/keys';
 import type { Dependencies } from '../dependencies';
-import { getErrorCode } from '../errors';
 import type { Account } from './account';
 import { replaceCurrentUser } from './accountStorage';
+import { sendKeyCheck } from './sendKeyCheck';
 import { loadSession } from './sessionLifecycle';
 import type { Session } from './sessionState';
 
@@ -34,10 +33,5 @@ async function initializeAccount(
     api.PATCH('/account', { body: { languages, timezone: locale.getTimezone() } }),
   );
 
-  const keyCheck = createKeyCheck(deriveKeys(user.id, contentKey));
-  try {
-    await readResponse(api.PUT('/account/key-check', { body: { keyCheck } }));
-  } catch (error) {
-    if (getErrorCode(error) !== 'key_check_exists') throw error;
-  }
+  await sendKeyCheck(api, deriveKeys(user.id, contentKey));
 }

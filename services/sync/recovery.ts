@@ -2,11 +2,9 @@
 // unconfirmed, a pull from the start confirms what it still has, and the rest is sent again.
 import { eq, gt, inArray, isNotNull } from 'drizzle-orm';
 import { z } from 'zod';
-import { readResponse } from '../api/client';
-import { createKeyCheck } from '../crypto/keyCheck';
+import { sendKeyCheck } from '../auth/sendKeyCheck';
 import { readLocalValue, writeLocalValue } from '../database/localValues';
 import { pages, pageTombstones, records } from '../database/schema';
-import { getErrorCode } from '../errors';
 import { enqueueJobs } from '../jobs/jobQueue';
 import type { Journal, Transaction } from '../journal/types';
 import { updateSettings } from '../settings/settings';
@@ -18,7 +16,8 @@ const RESEND_BATCH_SIZE = 20;
 const IS_RECOVERING = { key: 'isRecovering', schema: z.boolean() };
 
 export async function startRecovery(journal: Journal): Promise<void> {
-  await resendKeyCheck(journal);
+  // Without its key check, the account would let another phone create a second key.
+  await sendKeyCheck(journal.api, journal.keys);
   await updateSettings(journal, journal.settings.getState());
   await journal.runTransaction(async (transaction) => {
     const { database } = transaction;
@@ -44,15 +43,6 @@ export async function finishRecovery(journal: Journal): Promise<void> {
     await enqueueImageRepair(transaction);
     await writeLocalValue(transaction, IS_RECOVERING, null);
   });
-}
-
-/** Without its key check, the account would let another phone create a second key. */
-async function resendKeyCheck({ api, keys }: Journal): Promise<void> {
-  try {
-    await readResponse(api.PUT('/account/key-check', { body: { keyCheck: createKeyCheck(keys) } }));
-  } catch (error) {
-    if (getErrorCode(error) !== 'key_check_exists') throw error;
-  }
 }
 
 async function resendDeletions(transaction: Transaction): Promise<number> {

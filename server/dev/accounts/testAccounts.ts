@@ -2,10 +2,10 @@ import { eq } from 'drizzle-orm';
 import { createSession, type NewSession } from '../../src/auth/sessions.js';
 import { entitlements } from '../../src/database/schema.js';
 import type { Dependencies } from '../../src/dependencies.js';
+import { DAY_MS } from '../../src/durations.js';
 import { setEntitlement } from '../../src/entitlement/entitlements.js';
 import type { Entitlement, Plan } from '../../src/entitlement/schemas.js';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const REMAINING_DAYS_BY_STATUS = { trial: 14, active: 30, grace: 3, expired: -1 };
 
 /** Signs `email` in without a mail. */

@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { createSignInClient, generateEmail } from '../../test/signIn.js';
-import { advanceTime, DAY_MS, freezeTime, HOUR_MS } from '../../test/systemTime.js';
+import { advanceTime, freezeTime } from '../../test/systemTime.js';
 import { startTestServer } from '../../test/testServer.js';
 import { rateLimits, sessions, signInRequests } from '../database/schema.js';
+import { DAY_MS, HOUR_MS } from '../durations.js';
 import { deleteExpiredAuthRows } from './expiredRows.js';
 
 const server = await startTestServer();

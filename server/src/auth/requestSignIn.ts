@@ -1,11 +1,12 @@
 import { eq } from 'drizzle-orm';
 import { signInRequests } from '../database/schema.js';
 import type { Dependencies } from '../dependencies.js';
+import { HOUR_MS } from '../durations.js';
 import { generateCode, hashCode } from './signInCodes.js';
 import { createSignInMail } from './signInMail.js';
 import { generateToken, hashToken } from './tokens.js';
 
-const LINK_LIFETIME_MS = 60 * 60 * 1000;
+const LINK_LIFETIME_MS = HOUR_MS;
 
 /** Mails a link and a code. It never reads `users`, so known and unknown addresses answer alike. */
 export async function requestSignIn(dependencies: Dependencies, email: string): Promise<void> {

@@ -1,9 +1,10 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { createTestSession } from '../../dev/accounts/testAccounts.js';
-import { advanceTime, DAY_MS, MINUTE_MS } from '../../test/systemTime.js';
+import { advanceTime } from '../../test/systemTime.js';
 import { startTestServer } from '../../test/testServer.js';
 import { sessions } from '../database/schema.js';
+import { DAY_MS, MINUTE_MS } from '../durations.js';
 
 const server = await startTestServer();
 

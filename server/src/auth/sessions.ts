@@ -3,10 +3,10 @@ import type { Database, Transaction } from '../database/client.js';
 import { cachePreparedQuery } from '../database/preparedQuery.js';
 import { sessions, users, type UserRow } from '../database/schema.js';
 import type { Dependencies } from '../dependencies.js';
+import { HOUR_MS } from '../durations.js';
 import { ApiError } from '../http/errors.js';
 import { generateToken, hashToken } from './tokens.js';
 
-const HOUR_MS = 60 * 60 * 1000;
 const IDLE_TIMEOUT_MS = 90 * 24 * HOUR_MS;
 const LAST_USED_UPDATE_INTERVAL_MS = HOUR_MS;
 

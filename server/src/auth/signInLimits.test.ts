@@ -3,9 +3,10 @@ import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { startDevServer } from '../../dev/devServer.js';
 import { LOOPBACK_HOST } from '../../dev/loopbackServer.js';
 import { createSignInClient, generateEmail } from '../../test/signIn.js';
-import { advanceTime, freezeTime, MINUTE_MS } from '../../test/systemTime.js';
+import { advanceTime, freezeTime } from '../../test/systemTime.js';
 import { startTestServer } from '../../test/testServer.js';
 import { signInRequests } from '../database/schema.js';
+import { MINUTE_MS } from '../durations.js';
 import { listenOnPort } from '../http/listen.js';
 
 const CLIENT_REQUEST_LIMIT = 60;

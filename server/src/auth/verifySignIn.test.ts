@@ -1,9 +1,10 @@
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createSignInClient, generateEmail } from '../../test/signIn.js';
-import { advanceTime, freezeTime, HOUR_MS, MINUTE_MS } from '../../test/systemTime.js';
+import { advanceTime, freezeTime } from '../../test/systemTime.js';
 import { startTestServer } from '../../test/testServer.js';
 import { signInRequests } from '../database/schema.js';
+import { HOUR_MS, MINUTE_MS } from '../durations.js';
 
 const LINK_EXPIRED = { status: 410, body: { code: 'link_expired' } };
 const CODE_INVALID = { status: 410, body: { code: 'code_invalid' } };

@@ -2,8 +2,8 @@ import { execFile } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { describe, expect, it } from 'vitest';
-import { DAY_MS } from '../../test/systemTime.js';
 import { startTestServer } from '../../test/testServer.js';
+import { DAY_MS } from '../durations.js';
 
 const COMMAND_PATH = fileURLToPath(new URL('../../dist/commands/support.js', import.meta.url));
 

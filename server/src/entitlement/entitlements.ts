@@ -2,10 +2,10 @@ import { eq, sql } from 'drizzle-orm';
 import { cachePreparedQuery } from '../database/preparedQuery.js';
 import { entitlements } from '../database/schema.js';
 import type { Dependencies } from '../dependencies.js';
+import { DAY_MS } from '../durations.js';
 import { ApiError } from '../http/errors.js';
 import type { Entitlement, Plan } from './schemas.js';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const TRIAL_DURATION_MS = 14 * DAY_MS;
 
 type EntitlementDependencies = Pick<Dependencies, 'database' | 'getCurrentTime'>;

@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { setEntitlementStatus } from '../../dev/accounts/testAccounts.js';
 import { uploadPage } from '../../test/pages.js';
-import { advanceTime, DAY_MS, freezeTime } from '../../test/systemTime.js';
+import { advanceTime, freezeTime } from '../../test/systemTime.js';
 import { startTestServer } from '../../test/testServer.js';
+import { DAY_MS } from '../durations.js';
 
 const server = await startTestServer();
 

@@ -1,4 +1,6 @@
-const RETRY_DELAY_MS = 10 * 60_000;
+import { MINUTE_MS } from '../durations.js';
+
+const RETRY_DELAY_MS = 10 * MINUTE_MS;
 
 export interface RepeatedTask {
   /** Aborts the task's signal, and waits for a run in progress. */

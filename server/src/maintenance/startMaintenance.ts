@@ -1,11 +1,9 @@
 import { finishAccountDeletions } from '../account/deleteAccount.js';
 import { deleteExpiredAuthRows } from '../auth/expiredRows.js';
 import type { Dependencies } from '../dependencies.js';
+import { HOUR_MS, MINUTE_MS } from '../durations.js';
 import { repeatTask, type RepeatedTask } from './repeatTask.js';
 import { sweepBlobs } from './sweepBlobs.js';
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
 
 /** Every task is idempotent, so several instances run them without coordination. */
 export function startMaintenance(dependencies: Dependencies): RepeatedTask {

@@ -1,9 +1,10 @@
+import { HOUR_MS } from '../durations.js';
 import type { WrittenDate } from './schemas.js';
 
 const EARLIEST_YEAR = 1900;
 const LEAP_YEAR = 2000;
 /** The writer's time zone can be this far ahead of UTC. */
-const MAX_UTC_OFFSET_MS = 14 * 60 * 60 * 1000;
+const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
 
 /** Returns null for a date that does not exist, and a null `year` for a year that cannot be right. */
 export function normalizeWrittenDate(writtenDate: WrittenDate, now: Date): WrittenDate | null {
