@@ -92,10 +92,14 @@ export class TestPhone {
 
   /** Adds a page that the stand-in model reads as `text`. Does not wait for its jobs. */
   async addPage(text: string, overrides: Partial<NewPage> = {}, reply?: Partial<RecognitionReply>) {
-    const image = await this.createKnownImage(text, reply);
+    return this.addImage(await this.createKnownImage(text, reply), text, overrides);
+  }
+
+  /** Two images with the same `name` are duplicates. */
+  addImage(image: Uint8Array, name: string, overrides: Partial<NewPage>) {
     return addPage(this.journal, {
       images: { image, thumbnail: image },
-      contentHash: computeKeyedHash(this.journal.keys, [text]),
+      contentHash: computeKeyedHash(this.journal.keys, [name]),
       sourceKind: 'photo',
       entryDate: getToday(this.journal),
       createdAt: this.dependencies.clock.getCurrentTime(),

@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
-import { computeKeyedHash } from '@/services/crypto/keys';
-import { addPage, type NewPage } from '@/services/pages/addPage';
-import { getToday } from '@/services/settings/settings';
+import type { NewPage } from '@/services/pages/addPage';
 import type { TestPhone } from './TestPhone';
 
 const EDGE_PIXELS = 16;
@@ -24,16 +22,7 @@ export async function addSmallPage(
   name: string = randomUUID(),
   overrides: Partial<NewPage> = {},
 ) {
-  const { journal } = phone;
-  const image = await createSmallImage(name);
-  return addPage(journal, {
-    images: { image, thumbnail: image },
-    contentHash: computeKeyedHash(journal.keys, [name]),
-    sourceKind: 'photo',
-    entryDate: getToday(journal),
-    createdAt: journal.dependencies.clock.getCurrentTime(),
-    ...overrides,
-  });
+  return phone.addImage(await createSmallImage(name), name, overrides);
 }
 
 /** Also waits until the page is on the server and has a mirror. */

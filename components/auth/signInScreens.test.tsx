@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { preventScreenCaptureAsync } from 'expo-screen-capture';
 import { AppState } from 'react-native';
 import { readResponse } from '@/services/api/client';
+import { pressButton } from '@/test/jest/actions';
 import { createPhone, createSignedOutPhone, renderApp } from '@/test/jest/renderApp';
 import { readPhraseWords, requestMail } from '@/test/signIn';
 
@@ -20,10 +21,6 @@ AppState.addEventListener = (_type, listener) => {
 
 function changeAppState(appState) {
   return act(async () => [...appStateListeners].forEach((listener) => listener(appState)));
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 async function createKeySetupPhone() {

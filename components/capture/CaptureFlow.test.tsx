@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Linking } from 'react-native';
 import { enqueuePdf } from '@/services/imports/pdfQueue';
+import { pressButton, pressControl } from '@/test/jest/actions';
 import { createPhone, createSignedOutPhone, renderApp } from '@/test/jest/renderApp';
 
 const mockCamera = { isGranted: true, takePictureAsync: jest.fn() };
@@ -24,10 +25,6 @@ jest.mock('./FittedFrame', () => ({
 
 const getCamera = () => screen.getByTestId('camera', { includeHiddenElements: true });
 
-async function pressControl(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
-}
-
 async function createPhoto(phone, text) {
   const jpeg = await phone.devApi.drawSamplePage(text);
   return {
@@ -42,7 +39,7 @@ async function openReview(texts, initialUrl = '/add') {
   await screen.findByText('Photo library');
   for (const text of texts)
     phone.dependencies.filePicker.nextFiles.push(await createPhoto(phone, text));
-  await pressControl(/Photo library/);
+  await pressButton(/Photo library/);
   await screen.findByRole('button', { name: /^Add \d+ page/, disabled: false });
   return phone;
 }
@@ -51,7 +48,7 @@ async function openCamera(isGranted) {
   mockCamera.isGranted = isGranted;
   const phone = await createPhone();
   await renderApp(phone, '/add');
-  await pressControl(/Photograph your pages/);
+  await pressButton(/Photograph your pages/);
   await screen.findByRole('button', { name: 'Choose from library' });
   return phone;
 }
@@ -76,7 +73,7 @@ describe('Add Page', () => {
     await screen.findByText('No pages yet today');
     phone.dependencies.filePicker.pendingFiles.push(await createPhoto(phone, 'Rain.'));
 
-    await pressControl('Add page');
+    await pressButton('Add page');
 
     expect(await screen.findByText('Page 1 of 1')).toBeOnTheScreen();
   });
@@ -86,7 +83,7 @@ describe('the camera', () => {
   it('offers the system settings when it is denied', async () => {
     await openCamera(false);
 
-    await pressControl('Open settings');
+    await pressButton('Open settings');
 
     expect(Linking.openSettings).toHaveBeenCalled();
   });
@@ -102,7 +99,7 @@ describe('the camera', () => {
   it('turns the torch on', async () => {
     await openCamera(true);
 
-    await pressControl('Turn the torch on');
+    await pressButton('Turn the torch on');
 
     expect(getCamera()).toHaveProp('enableTorch', true);
   });
@@ -111,7 +108,7 @@ describe('the camera', () => {
     const phone = await openCamera(true);
     mockCamera.takePictureAsync.mockResolvedValue(await createPhoto(phone, 'Rain.'));
     fireEvent(getCamera(), 'cameraReady');
-    await pressControl('Take photo');
+    await pressButton('Take photo');
     await screen.findByText('Page 2');
 
     act(() => router.back());
@@ -132,8 +129,8 @@ describe('Review', () => {
   it('deletes the file of a removed page', async () => {
     const phone = await openReview(['Rain.', 'Sun.']);
 
-    await pressControl('Remove this page');
-    await pressControl('Remove');
+    await pressButton('Remove this page');
+    await pressButton('Remove');
 
     await waitFor(() => expect(phone.dependencies.temporaryFiles.files.size).toBe(1));
   });
@@ -141,9 +138,9 @@ describe('Review', () => {
   it('crops without a gesture', async () => {
     await openReview(['Rain.']);
 
-    await pressControl('Crop');
-    await pressControl('Bottom', 'radio');
-    await pressControl('Trim more');
+    await pressButton('Crop');
+    await pressControl('radio', 'Bottom');
+    await pressButton('Trim more');
 
     expect(await screen.findByText('2% trimmed')).toBeOnTheScreen();
   });
@@ -151,22 +148,22 @@ describe('Review', () => {
   it('splits every spread', async () => {
     await openReview(['Rain.', 'Sun.']);
 
-    await pressControl('Split');
-    await pressControl('Split every photo');
+    await pressButton('Split');
+    await pressButton('Split every photo');
 
     expect(await screen.findByText('Add 4 pages')).toBeOnTheScreen();
   });
 
   it('reaches a date in 1998 in six taps of the picker', async () => {
     await openReview(['Rain.']);
-    await pressControl(/Written today/);
+    await pressButton(/Written today/);
 
-    await pressControl(/choose another month/);
-    await pressControl(/choose another year/);
-    await pressControl('Earlier years');
-    await pressControl('1998', 'radio');
-    await pressControl('Jan', 'radio');
-    await pressControl('Thursday 22 January 1998');
+    await pressButton(/choose another month/);
+    await pressButton(/choose another year/);
+    await pressButton('Earlier years');
+    await pressControl('radio', '1998');
+    await pressControl('radio', 'Jan');
+    await pressButton('Thursday 22 January 1998');
 
     expect(await screen.findByText('Thursday 22 January 1998')).toBeOnTheScreen();
   });
@@ -196,8 +193,8 @@ describe('PendingPdfList', () => {
     await renderApp(phone, '/pending');
     await screen.findByText('This PDF is damaged or incomplete.');
 
-    await pressControl('Remove scan.pdf');
-    await pressControl('Remove');
+    await pressButton('Remove scan.pdf');
+    await pressButton('Remove');
 
     expect(await screen.findByText('Nothing is waiting')).toBeOnTheScreen();
   });

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { Linking, RefreshControl } from 'react-native';
 import { deletePage } from '@/services/pages/pageActions';
+import { pressText } from '@/test/jest/actions';
 import { createPhone, createSignedOutPhone, renderApp } from '@/test/jest/renderApp';
 import { DECEMBER_TEXTS, writeDays } from '@/test/reflections';
 
@@ -23,7 +24,6 @@ async function renderJournal(textsByDate, path, modelBehavior = {}) {
   return phone;
 }
 
-const pressText = async (text) => fireEvent.press(await screen.findByText(text));
 const pressLabel = async (label) => fireEvent.press(await screen.findByLabelText(label));
 const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 

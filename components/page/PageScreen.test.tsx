@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { colors } from '@/constants/theme';
 import { editTranscript } from '@/services/pages/editTranscript';
+import { pressButton } from '@/test/jest/actions';
 import { createPhone, renderApp } from '@/test/jest/renderApp';
 import {
   addProcessedPage,
@@ -10,10 +11,6 @@ import {
 } from '@/test/pages';
 
 const TEXT = 'Said yes to [[Marta]] again.';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function renderPage({ text = TEXT, reply = {}, prepareJournal = undefined } = {}) {
   const phone = await createPhone();

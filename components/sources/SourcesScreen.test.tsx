@@ -1,10 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '@/test/jest/actions';
 import { createPhone, renderApp } from '@/test/jest/renderApp';
 import { TestTablet } from '@/test/TestTablet';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function fillField(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
