@@ -52,6 +52,22 @@ export function decryptJson<Value>(
   }
 }
 
+/** Like `decryptJson`, with the native cipher and without the cache: for reading every page once. */
+export async function decryptJsonNatively<Value>(
+  cipher: ImageCipher,
+  keys: JournalKeys,
+  name: ObjectName,
+  ciphertext: string,
+  schema: z.ZodType<Value>,
+): Promise<Decrypted<Value>> {
+  try {
+    const bytes = await decryptFile(cipher, keys, name, Buffer.from(ciphertext, 'base64'));
+    return schema.parse(JSON.parse(Buffer.from(bytes).toString('utf8')));
+  } catch {
+    return UNREADABLE;
+  }
+}
+
 export async function encryptFile(
   cipher: ImageCipher,
   keys: JournalKeys,

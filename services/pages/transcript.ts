@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { decryptJson, encryptJson, type Decrypted } from '../crypto/envelope';
+import { decryptJson, decryptJsonNatively, encryptJson, type Decrypted } from '../crypto/envelope';
 import type { JournalKeys } from '../crypto/keys';
+import type { Journal } from '../journal/types';
 
 const transcriptSchema = z.object({
   /** Empty when no handwriting was found. */
@@ -44,4 +45,14 @@ export function decryptTranscript(
 ): Decrypted<Transcript> | null {
   if (transcript === null) return null;
   return decryptJson(keys, { kind: 'transcript', id }, transcript, transcriptSchema);
+}
+
+/** Like `decryptTranscript`, but faster for thousands of pages. */
+export async function decryptTranscriptNatively(
+  { dependencies, keys }: Journal,
+  { id, transcript }: { id: string; transcript: string | null },
+): Promise<Decrypted<Transcript> | null> {
+  if (transcript === null) return null;
+  const name = { kind: 'transcript', id } as const;
+  return decryptJsonNatively(dependencies.imageCipher, keys, name, transcript, transcriptSchema);
 }

@@ -1,9 +1,9 @@
 import { foldText } from '@/utils/textSearch';
 import { createSliceYielder } from '@/utils/timeSlices';
 import type { PageRow } from '../database/schema';
-import type { Store } from '../journal/types';
+import type { Journal } from '../journal/types';
 import { countPages } from '../pages/pageRows';
-import { getSearchableText, type TextCache } from './searchableText';
+import { readSearchableText, type TextCache } from './searchableText';
 import { listSearchRows } from './searchRows';
 
 const PROGRESS_INTERVAL_MS = 100;
@@ -33,12 +33,12 @@ export interface SearchOptions {
 
 /** Searches every transcript for `query`, newest first, ignoring case and accents. */
 export async function searchPages(
-  store: Store,
+  journal: Journal,
   query: string,
   { onProgress, signal, textCache = new Map() }: SearchOptions,
 ): Promise<void> {
   const foldedQuery = foldText(query).trim();
-  const totalCount = await countPages(store);
+  const totalCount = await countPages(journal);
   const matches: SearchMatch[] = [];
   const yieldIfDue = createSliceYielder();
   let searchedCount = 0;
@@ -50,12 +50,12 @@ export async function searchPages(
     nextReportTimeMs = performance.now() + PROGRESS_INTERVAL_MS;
   }
 
-  let rows = foldedQuery === '' ? [] : await listSearchRows(store);
+  let rows = foldedQuery === '' ? [] : await listSearchRows(journal);
   while (rows.length > 0) {
     for (const row of rows) {
       if (signal?.aborted) return;
       const { id, entryDate, contentHash, isUndated } = row;
-      const { text, foldedText } = getSearchableText(store.keys, row, textCache);
+      const { text, foldedText } = await readSearchableText(journal, row, textCache);
       if (foldedText.includes(foldedQuery))
         matches.push({ id, entryDate, contentHash, isUndated, text });
       searchedCount += 1;
@@ -64,7 +64,7 @@ export async function searchPages(
       if (isFirstMatch || performance.now() >= nextReportTimeMs) reportProgress(false);
       await yieldIfDue();
     }
-    rows = await listSearchRows(store, rows.at(-1));
+    rows = await listSearchRows(journal, rows.at(-1));
   }
   reportProgress(true);
 }

@@ -1,7 +1,7 @@
 import { foldText } from '@/utils/textSearch';
 import { isReadable } from '../crypto/envelope';
-import type { JournalKeys } from '../crypto/keys';
-import { decryptTranscript } from '../pages/transcript';
+import type { Journal } from '../journal/types';
+import { decryptTranscriptNatively } from '../pages/transcript';
 import type { SearchRow } from './searchRows';
 
 interface SearchableText {
@@ -14,15 +14,15 @@ interface SearchableText {
 export type TextCache = Map<string, SearchableText>;
 
 /** The text is empty for a page without a readable transcript. */
-export function getSearchableText(
-  keys: JournalKeys,
+export async function readSearchableText(
+  journal: Journal,
   row: SearchRow,
   textCache: TextCache,
-): SearchableText {
+): Promise<SearchableText> {
   const cachedText = textCache.get(row.id);
   if (cachedText?.revision === row.revision) return cachedText;
 
-  const transcript = decryptTranscript(keys, row);
+  const transcript = await decryptTranscriptNatively(journal, row);
   const text = isReadable(transcript) ? transcript.text : '';
   const searchableText = { revision: row.revision, text, foldedText: foldText(text) };
   textCache.set(row.id, searchableText);
