@@ -47,6 +47,14 @@ describe('requestSignInLink', () => {
     expect(getState(phone).account.user.id).toBe(firstPhone.journal.keys.userId);
   });
 
+  it('signs in without a question when the keyboard has curled an apostrophe', async () => {
+    const phone = await createSignedOutPhone();
+    await requestSignInLink(phone.session, `o’${phone.email}`);
+    const [mail] = await phone.devApi.listMails(`o'${phone.email}`);
+
+    expect(await openSignInLink(phone.session, mail.token)).toEqual({ status: 'signedIn' });
+  });
+
   it('gives two spellings of an address one cooldown', async () => {
     const phone = await createSignedOutPhone();
     await requestMail(phone);

@@ -63,6 +63,7 @@ export async function readSignedOutState(dependencies: Dependencies): Promise<Se
 function normalizeEmail(typedEmail: string): string {
   return typedEmail
     .replace(/\p{Cf}/gu, '')
+    .replace(/[‘’]/g, "'")
     .normalize('NFKC')
     .trim()
     .toLowerCase();
