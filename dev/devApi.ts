@@ -1,6 +1,9 @@
 import { Buffer } from 'buffer';
 import type { ApiSchemas, Entitlement, User } from '@/services/api/types';
 
+/** Its body tells the developer how to allow this phone. */
+const FORBIDDEN_STATUS = 403;
+
 /** A model's reading of a page. Uncertain words are written as `[[word]]`. */
 export type RecognitionReply = Omit<ApiSchemas['Recognition'], 'lowConfidenceSpans'>;
 
@@ -49,6 +52,7 @@ export class DevApi {
       },
       body: JSON.stringify(body),
     });
+    if (response.status === FORBIDDEN_STATUS) throw new Error(await response.text());
     if (!response.ok)
       throw new Error(`${method} /dev${path} answered with status ${response.status}`);
     return response;

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
 import type { DevApi } from '../devApi';
 
 const POLL_INTERVAL_MS = 2000;
@@ -14,13 +15,14 @@ interface Props {
 }
 
 export function MailRows({ devApi, isSignedOut, onLinkOpened }: Props): ReactNode {
-  const latestMail = useQuery({
+  const { data: mails, error } = useQuery({
     queryKey: ['mails'],
     queryFn: () => devApi.listMails(),
     enabled: isSignedOut,
     refetchInterval: POLL_INTERVAL_MS,
     gcTime: 0,
-  }).data?.[0];
+  });
+  const latestMail = mails?.[0];
 
   function openLink(token: string): void {
     router.push({ pathname: '/auth/open', params: { token } });
@@ -29,7 +31,8 @@ export function MailRows({ devApi, isSignedOut, onLinkOpened }: Props): ReactNod
 
   return (
     <>
-      {isSignedOut && (
+      {error && <Notice tone="danger" message={error.message} />}
+      {isSignedOut && !error && (
         <ListRow
           icon="log-in-outline"
           title={latestMail ? 'Open the latest sign-in link' : 'No sign-in link yet'}

@@ -9,6 +9,7 @@ import { prepareDatabase } from './database.js';
 import { LOOPBACK_HOST } from './loopbackServer.js';
 import { createMailRouter } from './mail/router.js';
 import { createModelRouter } from './model/router.js';
+import { requireTrustedClient } from './requireTrustedClient.js';
 import { startStandIns, type StandIns } from './standIns.js';
 import { createTabletsRouter } from './tablets/router.js';
 import { DEVELOPMENT_WORKER_URL } from './workerUrl.js';
@@ -43,6 +44,11 @@ export async function startDevServer(settings: NodeJS.ProcessEnv): Promise<DevSe
   // The browser preview is served from another port of this computer.
   const origin = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
   app.use(cors({ origin, exposedHeaders: ['Retry-After', 'Date'], maxAge: 600 }));
+  // The server is open to the local network, and each of these routes gives access to any account.
+  app.use(
+    ['/dev/inbox', '/dev/mails', '/dev/sessions'],
+    requireTrustedClient(settings.PHONE_ADDRESS),
+  );
   app.use(
     '/dev',
     express.json({ limit: '30mb' }),
