@@ -51,6 +51,18 @@ test('export', async ({ app, page }) => {
   await captureScreen(page, 'export-failed');
 });
 
+test('export in parts', async ({ app, page }) => {
+  // Lowers `MAX_ARCHIVE_BYTES` in the bundle, since a browser cannot hold gigabytes of images.
+  await page.route('**/DevApp-*.js', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, body: (await response.text()).replace('19e8', '1e5') });
+  });
+  await app.launchSignedIn({ path: '/export', prepareJournal: addPages });
+  await app.pressButton('Create export');
+  await expect(app.getText(/part 2 of/i)).toBeVisible();
+  await captureScreen(page, 'export-parts');
+});
+
 test('account deletion', async ({ app, page }) => {
   await app.launchSignedIn({ status: 'active', path: '/delete-account', prepareJournal: addPages });
   await expect(app.getText('Before you go')).toBeVisible();

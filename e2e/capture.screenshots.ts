@@ -58,6 +58,15 @@ test('camera', async ({ app, context, page }) => {
   await app.pressButton('Take photo');
   await expect(app.getText('Review')).toBeVisible();
   await captureScreen(page, 'add-camera-shot');
+
+  await page.goto('/');
+  await expect(app.getText('1 photo not added yet')).toBeVisible();
+  await captureScreen(page, 'home-unsaved-photo');
+  await page.route(/\/process/, () => undefined);
+  await app.pressButton(/1 photo not added yet/);
+  await app.pressButton('Add 1 page');
+  await expect(app.getText('Reading your handwriting')).toBeVisible();
+  await captureScreen(page, 'home-reading');
 });
 
 test('camera that does not start', async ({ app, context, page }) => {

@@ -47,6 +47,45 @@ test('daily mirror', async ({ app, devApi, page }) => {
   await captureScreen(page, 'mirror-offline');
 });
 
+test('a mirror with the longest texts that the server accepts', async ({ app, devApi, page }) => {
+  const quote =
+    'Die Grundstücksverkehrsgenehmigungszuständigkeit hat mich den ganzen Tag beschäftigt. '.repeat(
+      3,
+    );
+  const statement = {
+    quotes: [quote],
+    text: 'The permit fills the page, and the house that it is for never appears. '.repeat(8),
+  };
+  const reply = {
+    themes: [
+      'Grundstücksverkehrsgenehmigungszuständigkeit',
+      'Waiting for other people to make up their minds',
+    ].map((text) => ({ ...statement, text })),
+    reflection: [statement],
+    question: statement,
+    moodLabel: 'thoughtful',
+    moodScore: 0,
+    energy: 3,
+    hasCrisisIndicators: false,
+  };
+  await devApi.setModelBehavior({ replyNames: ['day_reflection'], content: JSON.stringify(reply) });
+  await app.launchSignedIn({
+    prepareJournal: (phone) =>
+      writeDays(phone, { '2027-01-05': quote, '2027-01-06': quote.repeat(8) }),
+  });
+  await expect(app.getText('1 page today')).toBeVisible();
+  await captureScreen(page, 'home-long-text');
+  await app.getText('Read your mirror').click();
+  await captureScreen(page, 'mirror-long-text', 2200);
+  await app.pressButton('Page 1');
+  await captureScreen(page, 'page-long-text');
+  await page.goto('/week');
+  await expect(app.getText('2 days').first()).toBeVisible();
+  await captureScreen(page, 'week-long-text', 1700);
+  await app.pressButton(/^Grundstück/);
+  await captureScreen(page, 'theme-long-text');
+});
+
 test('days without a mirror', async ({ app, page }) => {
   await app.launchSignedIn({ path: '/day/1998-09-23' });
   await expect(app.getText('No pages on this day')).toBeVisible();

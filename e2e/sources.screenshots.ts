@@ -139,6 +139,22 @@ test('connected tablets', async ({ app, devApi }) => {
   await captureState(app, 'add-page-offline', 'Photo library');
 });
 
+test('a tablet page over the daily limit', async ({ app, devApi, page }) => {
+  const tablet = await TestTablet.create(devApi, 'remarkable');
+  await tablet.addPage(TEXT);
+  await page.route(/\/pages\/[^/]+\?/, (route) =>
+    route.fulfill({ status: 422, json: { code: 'daily_page_limit' } }),
+  );
+  await app.launchSignedIn({
+    path: '/sources/remarkable',
+    async prepareJournal(phone) {
+      await tablet.connectAndSync(phone);
+      await tablet.addPage('Then it rained.');
+    },
+  });
+  await captureState(app, 'tablet-day-full', /another date/);
+});
+
 test('a tablet in a read-only journal', async ({ app, devApi }) => {
   const tablet = await TestTablet.create(devApi, 'remarkable');
   await app.launchSignedIn({
