@@ -4,14 +4,20 @@ import { expect, test } from './support/fixtures';
 const TEXTS = ['Snow on the allotment, and nobody out.', 'Mum rang twice. I let it ring.'];
 const UPLOAD_URL_PATTERN = /\/pages\/[^/]+\?/;
 
-async function openReview(app, devApi, texts) {
+async function openReview(app, devApi, texts, reply = {}) {
   await app.launchSignedIn({ path: '/add' });
   await app.pressButton('I understand');
-  const photos = await Promise.all(texts.map((text) => devApi.drawSamplePage(text)));
+  const photos = await Promise.all(texts.map((text) => devApi.drawSamplePage(text, reply)));
   await app.pickFiles(
     /Photo library/,
     photos.map((content, index) => ({ name: `page-${index}.jpg`, content })),
   );
+}
+
+async function saveWithWrittenDates(app) {
+  await app.pressButton(/Written today/);
+  await app.getText('Use the dates on the pages').click();
+  await app.pressButton('Add 2 pages');
 }
 
 async function capturePendingPage(app, stateTitle, stateName) {
@@ -41,11 +47,17 @@ for (const [stateName, status, code, stateTitle] of [
 test('pages without a written date', async ({ app, devApi, page }) => {
   await page.route(/\/process/, (route) => route.fulfill({ status: 503 }), { times: 1 });
   await openReview(app, devApi, TEXTS);
-  await app.pressButton(/Written today/);
-  await app.getText('Use the dates on the pages').click();
-  await app.pressButton('Add 2 pages');
+  await saveWithWrittenDates(app);
   await capturePendingPage(app, 'Waiting for its date', 'awaiting-batch');
 
   await app.pressButton('Try now');
   await capturePendingPage(app, 'Needs a date', 'date-required');
+});
+
+test('pages without a written year', async ({ app, devApi, page }) => {
+  await openReview(app, devApi, TEXTS, { writtenDate: { year: null, month: 9, day: 22 } });
+  await saveWithWrittenDates(app);
+  await capturePendingPage(app, 'Needs a year', 'year-required');
+  await app.pressButton('Choose the year');
+  await captureScreen(page, 'pending-year-picker');
 });

@@ -125,6 +125,34 @@ test('the pages of a PDF can be reordered in Review', async ({ app }) => {
   expect(await waitForUploads(phone, 2)).toMatchObject([{ width: 2560 }, { height: 2560 }]);
 });
 
+test('an old notebook without years is dated by choosing one year', async ({
+  app,
+  devApi,
+  page,
+}) => {
+  await app.launchSignedIn({ path: '/add' });
+  await app.pressButton('I understand');
+  await pickPhotos(
+    app,
+    await devApi.drawSamplePage('30 Dec\nSnow at last.', {
+      writtenDate: { year: null, month: 12, day: 30 },
+    }),
+    await devApi.drawSamplePage('2 Jan\nBack to work.', {
+      writtenDate: { year: null, month: 1, day: 2 },
+    }),
+  );
+  await app.pressButton(/Written today/);
+  await app.getText('Use the dates on the pages').click();
+  await app.pressButton('Add 2 pages');
+
+  await app.pressButton('Choose the year');
+  await page.getByRole('radio', { name: '2011' }).click();
+  await app.pressButton('Open your journal');
+
+  await expect(app.getText('December 2011')).toBeVisible();
+  await expect(app.getText('January 2012')).toBeVisible();
+});
+
 test('the same photo is rejected the second time', async ({ app }) => {
   const photo = await createJpeg();
   await app.launchSignedIn({ path: '/add' });

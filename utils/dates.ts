@@ -57,6 +57,10 @@ export function getWeekStart(date: IsoDate): IsoDate {
   return formatIsoDate(startOfISOWeek(parseIsoDate(date)));
 }
 
+export function getYear(date: IsoDate | IsoMonth): number {
+  return Number(date.slice(0, 4));
+}
+
 export function getMonth(date: IsoDate): IsoMonth {
   return date.slice(0, 7);
 }

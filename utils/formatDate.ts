@@ -1,7 +1,17 @@
 import { format } from 'date-fns/format';
 import { translate } from '@/locales';
 import type { common } from '@/locales/en/common';
-import { getMonth, parseIsoDate, type DateRange, type IsoDate, type IsoMonth } from './dates';
+import {
+  getMonth,
+  getYear,
+  parseIsoDate,
+  type DateRange,
+  type IsoDate,
+  type IsoMonth,
+} from './dates';
+import type { WrittenDate } from './writtenDate';
+
+const LEAP_YEAR = 2000;
 
 type DateFormat = keyof typeof common.dateFormats;
 
@@ -15,7 +25,7 @@ export function formatDateWithOptionalYear(
   dateFormat: 'weekdayDayMonth' | 'dayMonth',
   today: IsoDate,
 ): string {
-  const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
+  const isCurrentYear = getYear(date) === getYear(today);
   return formatDate(date, isCurrentYear ? dateFormat : `${dateFormat}Year`);
 }
 
@@ -26,6 +36,10 @@ export function formatDateRange({ firstDate, lastDate }: DateRange): string {
     firstDate: formatDate(firstDate, isOneMonth ? 'day' : 'dayMonthShort'),
     lastDate: formatDate(lastDate, isOneMonth ? 'dayMonth' : 'dayMonthShort'),
   });
+}
+
+export function formatWrittenDay({ month, day }: WrittenDate): string {
+  return format(new Date(LEAP_YEAR, month - 1, day), translate('common.dateFormats.dayMonth'));
 }
 
 export function formatTime(instant: Date): string {

@@ -3,15 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { EARLIEST_ENTRY_DATE } from '@/constants/limits';
 import { spacing } from '@/constants/theme';
 import { translate } from '@/locales';
-import { parseIsoDate, shiftMonth, type IsoMonth } from '@/utils/dates';
+import { getYear, shiftMonth, type IsoMonth } from '@/utils/dates';
 import { formatDate } from '@/utils/formatDate';
 import { Chip } from '../ui/Chip';
-import { Text } from '../ui/Text';
 import { DropdownTitle } from './DropdownTitle';
 import { Pager } from './Pager';
-
-const EARLIEST_YEAR = parseIsoDate(EARLIEST_ENTRY_DATE).getFullYear();
-const VISIBLE_YEAR_COUNT = 20;
+import { YearPicker } from './YearPicker';
 
 interface Props {
   selectedMonth: IsoMonth;
@@ -21,8 +18,8 @@ interface Props {
 
 /** The months of one year. Its title opens a grid of years. */
 export function MonthPicker({ selectedMonth, latestMonth, onSelect }: Props): ReactNode {
-  const latestYear = parseIsoDate(latestMonth).getFullYear();
-  const [year, setYear] = useState(parseIsoDate(selectedMonth).getFullYear());
+  const latestYear = getYear(latestMonth);
+  const [year, setYear] = useState(getYear(selectedMonth));
   const [isChoosingYear, setIsChoosingYear] = useState(false);
 
   function selectYear(selectedYear: number): void {
@@ -39,7 +36,7 @@ export function MonthPicker({ selectedMonth, latestMonth, onSelect }: Props): Re
       <Pager
         previousLabel={translate('common.calendar.previousYear')}
         nextLabel={translate('common.calendar.nextYear')}
-        onPrevious={year > EARLIEST_YEAR ? () => setYear(year - 1) : undefined}
+        onPrevious={year > getYear(EARLIEST_ENTRY_DATE) ? () => setYear(year - 1) : undefined}
         onNext={year < latestYear ? () => setYear(year + 1) : undefined}
       >
         <DropdownTitle
@@ -56,48 +53,7 @@ export function MonthPicker({ selectedMonth, latestMonth, onSelect }: Props): Re
             isSelected={month === selectedMonth}
             isDisabled={month > latestMonth}
             onPress={() => onSelect(month)}
-            style={styles.monthOption}
-          />
-        ))}
-      </View>
-    </View>
-  );
-}
-
-interface YearPickerProps {
-  selectedYear: number;
-  latestYear: number;
-  onSelect: (year: number) => void;
-}
-
-function YearPicker({ selectedYear, latestYear, onSelect }: YearPickerProps): ReactNode {
-  const [lastYear, setLastYear] = useState(
-    selectedYear + ((latestYear - selectedYear) % VISIBLE_YEAR_COUNT),
-  );
-  const firstYear = Math.max(EARLIEST_YEAR, lastYear - VISIBLE_YEAR_COUNT + 1);
-  const years = Array.from({ length: lastYear - firstYear + 1 }, (_, index) => firstYear + index);
-  return (
-    <View>
-      <Pager
-        previousLabel={translate('common.calendar.earlierYears')}
-        nextLabel={translate('common.calendar.laterYears')}
-        onPrevious={firstYear > EARLIEST_YEAR ? () => setLastYear(firstYear - 1) : undefined}
-        onNext={
-          lastYear < latestYear ? () => setLastYear(lastYear + VISIBLE_YEAR_COUNT) : undefined
-        }
-      >
-        <Text variant="heading" isCentered>
-          {translate('common.calendar.yearRange', { firstYear, lastYear })}
-        </Text>
-      </Pager>
-      <View style={styles.grid}>
-        {years.map((year) => (
-          <Chip
-            key={year}
-            label={String(year)}
-            isSelected={year === selectedYear}
-            onPress={() => onSelect(year)}
-            style={styles.yearOption}
+            style={styles.option}
           />
         ))}
       </View>
@@ -106,13 +62,6 @@ function YearPicker({ selectedYear, latestYear, onSelect }: YearPickerProps): Re
 }
 
 const styles = StyleSheet.create({
-  grid: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    rowGap: spacing.xs,
-    marginTop: spacing.sm,
-    marginHorizontal: -spacing.xs,
-  },
-  monthOption: { width: '33.33%', paddingHorizontal: spacing.xs },
-  yearOption: { minWidth: '25%', paddingHorizontal: spacing.xs },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.xs },
+  option: { width: '33.33%', marginTop: spacing.xs, paddingHorizontal: spacing.xs },
 });

@@ -4,18 +4,28 @@ import { useJournalMutation } from '@/hooks/useJournalQuery';
 import { translate } from '@/locales';
 import { changeEntryDate } from '@/services/pages/pageActions';
 import type { IsoDate } from '@/utils/dates';
+import type { WrittenDate } from '@/utils/writtenDate';
 import { DatePicker } from '../calendar/DatePicker';
 import { Button } from '../ui/Button';
 import { ErrorNotice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
 import type { PageButtonProps } from './pageButtonProps';
+import { WrittenYearPicker } from './WrittenYearPicker';
 
 interface Props extends PageButtonProps {
   label: string;
-  entryDate: IsoDate;
+  /** Null for an undated page. */
+  entryDate: IsoDate | null;
+  /** When set, only the year is chosen. */
+  yearlessDate?: WrittenDate | null;
 }
 
-export function ChangeDateButton({ pageId, entryDate, ...buttonProps }: Props): ReactNode {
+export function ChangeDateButton({
+  pageId,
+  entryDate,
+  yearlessDate,
+  ...buttonProps
+}: Props): ReactNode {
   const runIfEntitled = useEntitlementGuard();
   const [isOpen, setIsOpen] = useState(false);
   const dateChange = useJournalMutation((journal, date: IsoDate) =>
@@ -25,6 +35,10 @@ export function ChangeDateButton({ pageId, entryDate, ...buttonProps }: Props): 
   function closeSheet(): void {
     setIsOpen(false);
     dateChange.reset();
+  }
+
+  function selectDate(date: IsoDate): void {
+    dateChange.mutate(date, { onSuccess: closeSheet });
   }
 
   return (
@@ -37,10 +51,11 @@ export function ChangeDateButton({ pageId, entryDate, ...buttonProps }: Props): 
       />
       <Sheet isOpen={isOpen} title={translate('page.dateSheetTitle')} onClose={closeSheet}>
         <ErrorNotice error={dateChange.error} />
-        <DatePicker
-          selectedDate={entryDate}
-          onSelect={(date) => dateChange.mutate(date, { onSuccess: closeSheet })}
-        />
+        {yearlessDate ? (
+          <WrittenYearPicker writtenDate={yearlessDate} onSelect={selectDate} />
+        ) : (
+          <DatePicker selectedDate={entryDate} onSelect={selectDate} />
+        )}
       </Sheet>
     </>
   );

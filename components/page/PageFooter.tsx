@@ -18,7 +18,8 @@ export function PageFooter({ page }: { page: Page }): ReactNode {
   const isUnreadable = page.transcript === UNREADABLE;
   const isEditable = !isUnreadable && (page.hasTranscript || page.status === 'failed');
   // A stalled page has this action in its notice.
-  const isReprocessable = !isUnreadable && page.job === null && !isStalled(page.state);
+  const isReprocessable =
+    !isUnreadable && page.hasTranscript && page.job === null && !isStalled(page.state);
   const buttonProps = { pageId: page.id, variant: 'plain', style: styles.action } as const;
   return (
     <>
@@ -33,7 +34,7 @@ export function PageFooter({ page }: { page: Page }): ReactNode {
       <View style={styles.actions}>
         <ChangeDateButton
           {...buttonProps}
-          entryDate={page.entryDate}
+          entryDate={page.isUndated ? null : page.entryDate}
           label={translate('page.actions.changeDate')}
         />
         {isReprocessable && <ReprocessButton {...buttonProps} />}

@@ -47,8 +47,9 @@ export function PageStateActions({ page }: { page: PageSummary }): ReactNode {
     <>
       <ChangeDateButton
         pageId={id}
-        entryDate={page.entryDate}
-        label={translate('page.actions.chooseDate')}
+        entryDate={page.isUndated ? null : page.entryDate}
+        yearlessDate={page.yearlessDate}
+        label={translate(page.yearlessDate ? 'page.actions.chooseYear' : 'page.actions.chooseDate')}
         variant="outline"
       />
       {state === 'dateChangeRejected' && (

@@ -1,8 +1,8 @@
 import { useAccess, useIsOnline } from '@/hooks/useJournal';
 import { translate } from '@/locales';
-import { isStalled, type PageState } from '@/services/pages/pageState';
+import { needsAttention, type PageState } from '@/services/pages/pageState';
 import type { PageSummary } from '@/services/pages/pageViews';
-import { formatTime } from '@/utils/formatDate';
+import { formatTime, formatWrittenDay } from '@/utils/formatDate';
 import { describeErrorCode } from '../ui/errorText';
 import type { IconName } from '../ui/Icon';
 
@@ -17,6 +17,7 @@ const ICON_BY_STATE: Record<PageState, IconName> = {
   uploadRejected: 'alert-circle-outline',
   duplicate: 'copy-outline',
   dateRequired: 'calendar-outline',
+  yearRequired: 'calendar-outline',
   dateFull: 'calendar-outline',
   dateChangeRejected: 'calendar-outline',
   awaitingBatch: 'time-outline',
@@ -35,7 +36,7 @@ export function useStateDescription({
   state,
   job,
   errorCode,
-  blockReason,
+  yearlessDate,
 }: PageSummary): StateDescription {
   const { isEntitled } = useAccess();
   const isOnline = useIsOnline();
@@ -53,6 +54,7 @@ export function useStateDescription({
 
   const values = {
     reason: describeErrorCode(job?.errorCode ?? errorCode ?? 'unknown_error'),
+    date: yearlessDate && formatWrittenDay(yearlessDate),
     time: formatTime(new Date(job?.runAt ?? 0)),
   };
   return {
@@ -60,6 +62,6 @@ export function useStateDescription({
     tone: state === 'failed' || state === 'uploadRejected' ? 'danger' : 'accent',
     title: translate(`page.states.${state}.title`, values),
     message: translate(`page.states.${state}.message`, values),
-    hasActions: isStalled(state) || (job === null && blockReason !== null),
+    hasActions: needsAttention(state),
   };
 }

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useEntitlementGuard } from '@/hooks/useEntitlementGuard';
 import { useJournalMutation } from '@/hooks/useJournalQuery';
@@ -15,6 +16,7 @@ import { QueryResult } from '../ui/QueryResult';
 import { Screen } from '../ui/Screen';
 import { ListSkeleton, ScreenList } from '../ui/ScreenList';
 import { PendingPageRow } from './PendingPageRow';
+import { PendingSummary } from './PendingSummary';
 
 export function PendingScreen(): ReactNode {
   const query = usePendingPages();
@@ -29,6 +31,7 @@ export function PendingScreen(): ReactNode {
       <ScreenList
         data={query.data}
         renderItem={({ item }) => <PendingPageRow page={item} />}
+        ListHeaderComponent={<PendingSummary pages={query.data ?? []} />}
         ListFooterComponent={PendingPdfList}
         ListEmptyComponent={
           <QueryResult query={query} placeholder={<ListSkeleton />}>
@@ -67,7 +70,11 @@ function NothingPending(): ReactNode {
       title={translate('page.pending.emptyTitle')}
       message={translate('page.pending.emptyMessage')}
     >
-      <Button label={translate('common.done')} variant="outline" onPress={navigateBack} />
+      <Button
+        label={translate('page.pending.openJournal')}
+        onPress={() => router.replace('/journal')}
+      />
+      <Button label={translate('common.done')} variant="plain" onPress={navigateBack} />
     </EmptyState>
   );
 }

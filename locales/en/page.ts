@@ -61,6 +61,7 @@ export const page = {
       message: 'It was also added on another phone, so this copy can go.',
     },
     dateRequired: { title: 'Needs a date', message: 'We could not tell when you wrote this page.' },
+    yearRequired: { title: 'Needs a year', message: 'The page says %{date}, but not which year.' },
     dateFull: { title: 'Needs another date', message: 'That day already has 30 pages.' },
     dateChangeRejected: {
       title: 'The date was not changed',
@@ -68,7 +69,7 @@ export const page = {
     },
     awaitingBatch: {
       title: 'Waiting for its date',
-      message: 'It gets its date once the pages before it are read.',
+      message: 'It follows once the page before has a date.',
     },
     done: { title: 'Read', message: 'This page is in your journal.' },
   },
@@ -78,6 +79,7 @@ export const page = {
     editText: 'Edit text',
     changeDate: 'Change date',
     chooseDate: 'Choose a date',
+    chooseYear: 'Choose the year',
     reprocess: 'Reprocess',
     delete: 'Delete',
     removeCopy: 'Remove this copy',
@@ -99,6 +101,7 @@ export const page = {
     confirm: 'Delete page',
   },
   dateSheetTitle: 'When did you write it?',
+  yearSheetMessage: 'The page says %{date}. Choose its year, and the pages after it follow.',
   dateSuggestion: {
     title: 'Dated %{date}',
     message: 'That is the date written on this page.',
@@ -137,6 +140,11 @@ export const page = {
   },
   pending: {
     title: 'Pending pages',
+    attentionCount: { one: '1 page needs a look', other: '%{count} pages need a look' },
+    waitingCount: { one: '1 page on its way', other: '%{count} pages on their way' },
+    keepOpen: 'Pages are read while Longhand is open. If you leave, it carries on next time.',
+    safe: 'Nothing is lost while a page waits here.',
+    openJournal: 'Open your journal',
     reprocessAll: 'Reprocess all',
     skipped: {
       one: '1 page was left out because you corrected its text. You can reprocess it on its own.',

@@ -1,11 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { createJpeg } from '@/test/importFiles';
+import { dropRequest, interceptRequests, UPLOAD_PATTERN } from '@/test/interceptors';
+import { addProcessedPage } from '@/test/pages';
 import { createPhone, TODAY } from '@/test/phones';
 import { computeKeyedHash } from '../crypto/keys';
 import { addPage } from './addPage';
 import { changeEntryDate, deletePage } from './pageActions';
 import { getPageRow } from './pageRows';
-import { listPagesOfDate } from './pageViews';
+import { listPagesOfDate, listPendingPages } from './pageViews';
 
 const JANUARY_22 = { year: 1998, month: 1, day: 22 };
 const REFUSED = 'refused';
@@ -129,5 +131,38 @@ describe('a batch that uses the dates on its pages', () => {
 
     const relayRequests = phone.network.requestLog.filter((line) => /process|reflect/.test(line));
     expect(relayRequests).toEqual([...Array(5).fill('POST /process'), 'POST /reflect']);
+  });
+});
+
+describe('the pending list of such a batch', () => {
+  async function listPendingStates(writtenDates) {
+    const phone = await createPhone();
+    await readOutcomes(phone, await addBatch(phone, writtenDates));
+    return (await listPendingPages(phone.journal)).map(({ state }) => state);
+  }
+
+  it('asks only for the year of the first page when no heading has one', async () => {
+    const yearlessDate = { ...JANUARY_22, year: null };
+
+    expect(await listPendingStates([yearlessDate, null, yearlessDate])).toEqual([
+      'yearRequired',
+      'awaitingBatch',
+      'awaitingBatch',
+    ]);
+  });
+
+  it('also asks for the date of a later page that could not be read', async () => {
+    expect(await listPendingStates([null, REFUSED])).toEqual(['dateRequired', 'dateRequired']);
+  });
+
+  it('shows a page as read while its upload is delayed', async () => {
+    const phone = await createPhone();
+    interceptRequests(phone, UPLOAD_PATTERN, dropRequest);
+
+    await addProcessedPage(phone, 'Snow.', { batchId: 'batch' }, { writtenDate: JANUARY_22 });
+
+    expect(await listPendingPages(phone.journal)).toMatchObject([
+      { status: 'done', state: 'retrying' },
+    ]);
   });
 });

@@ -1,3 +1,4 @@
+import type { PageStatus } from '../api/types';
 import type { Job, PageRow } from '../database/schema';
 
 /** What a page is waiting for, as the screens explain it. */
@@ -12,6 +13,7 @@ export type PageState =
   | 'uploadRejected'
   | 'duplicate'
   | 'dateRequired'
+  | 'yearRequired'
   | 'dateFull'
   | 'dateChangeRejected'
   | 'awaitingBatch'
@@ -23,6 +25,14 @@ const STALLED_STATES: PageState[] = [
   'imageChanged',
   'failed',
   'uploadRejected',
+];
+
+const BLOCKED_STATES: PageState[] = [
+  'duplicate',
+  'dateRequired',
+  'yearRequired',
+  'dateFull',
+  'dateChangeRejected',
 ];
 
 /** `job` is this phone's upload or recognition job for the page. */
@@ -40,7 +50,18 @@ export function getPageState(page: PageRow, job: Job | null, isJobRunning: boole
   return page.isUndated ? 'awaitingBatch' : 'done';
 }
 
+/** A page that was read before its upload stays `done`. */
+export function getPageStatus(page: PageRow, job: Job | null, state: PageState): PageStatus {
+  if (!job || (job.type === 'uploadPage' && page.status === 'done')) return page.status;
+  return state === 'uploading' || state === 'recognising' ? state : 'queued';
+}
+
 /** True when processing has stopped or is delayed, and the user can start it again. */
 export function isStalled(state: PageState): boolean {
   return STALLED_STATES.includes(state);
+}
+
+/** True when the page is stalled, or needs a decision from the user. */
+export function needsAttention(state: PageState): boolean {
+  return isStalled(state) || BLOCKED_STATES.includes(state);
 }

@@ -1,11 +1,13 @@
 import { and, count, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { getDayRange, type IsoDate } from '@/utils/dates';
+import type { WrittenDate } from '@/utils/writtenDate';
 import type { PageStatus } from '../api/types';
-import type { Decrypted } from '../crypto/envelope';
+import { isReadable, type Decrypted } from '../crypto/envelope';
+import type { JournalKeys } from '../crypto/keys';
 import { jobs, pages, type Job, type JobType, type PageRow } from '../database/schema';
 import type { Journal, Store } from '../journal/types';
 import { countPages, matchPagesInRange, PAGE_ORDER } from './pageRows';
-import { getPageState, type PageState } from './pageState';
+import { getPageState, getPageStatus, type PageState } from './pageState';
 import { decryptTranscript, type Transcript } from './transcript';
 
 const PROCESSING_JOB_TYPES: JobType[] = ['uploadPage', 'recognizePage'];
@@ -18,6 +20,8 @@ export interface PageSummary extends Pick<
   status: PageStatus;
   state: PageState;
   hasTranscript: boolean;
+  /** The day and month written on the page. Set only in the state `yearRequired`. */
+  yearlessDate: WrittenDate | null;
   /** This phone's upload or recognition job. */
   job: Job | null;
 }
@@ -48,7 +52,7 @@ export async function listPagesOfDate(journal: Journal, date: IsoDate): Promise<
 /** Lists the pages that are waiting, being processed, failed or blocked. */
 export async function listPendingPages(journal: Journal): Promise<PageSummary[]> {
   const results = await listRowsWithJobs(journal, matchPendingPages(journal));
-  return results.map((result) => summarizePage(journal, result));
+  return results.map((result, index) => summarizePage(journal, result, results[index - 1]?.row));
 }
 
 /** A PDF that has not been split yet counts as one page. */
@@ -83,12 +87,18 @@ async function listRowsWithJobs({ database }: Store, condition?: SQL): Promise<R
   return results.filter(({ row }, index) => row.id !== results[index - 1]?.row.id);
 }
 
-function summarizePage({ jobRunner }: Journal, { row, job }: RowWithJob): PageSummary {
+function summarizePage(
+  { jobRunner, keys }: Journal,
+  { row, job }: RowWithJob,
+  previousRow?: PageRow,
+): PageSummary {
   const { id, entryDate, contentHash, sourceKind, errorCode, blockReason, isUndated } = row;
   const { runningJobs } = jobRunner.state.getState();
   const isJobRunning = runningJobs.some(({ revision }) => revision === job?.revision);
-  const state = getPageState(row, job, isJobRunning);
-  const idleStatus = job ? 'queued' : row.status;
+  const ownState = getPageState(row, job, isJobRunning);
+  const state =
+    ownState === 'dateRequired' && canInheritDate(row, previousRow) ? 'awaitingBatch' : ownState;
+  const yearlessDate = state === 'dateRequired' ? findYearlessDate(keys, row) : null;
   return {
     id,
     entryDate,
@@ -97,9 +107,21 @@ function summarizePage({ jobRunner }: Journal, { row, job }: RowWithJob): PageSu
     errorCode,
     blockReason,
     isUndated,
-    status: state === 'uploading' || state === 'recognising' ? state : idleStatus,
-    state,
+    status: getPageStatus(row, job, state),
+    state: yearlessDate ? 'yearRequired' : state,
+    yearlessDate,
     hasTranscript: row.transcript !== null,
     job,
   };
+}
+
+/** The date chosen for `previousRow` may also date `row`, so a list asks only about the former. */
+function canInheritDate(row: PageRow, previousRow: PageRow | undefined): boolean {
+  return row.status === 'done' && previousRow?.batchId === row.batchId && previousRow.isUndated;
+}
+
+function findYearlessDate(keys: JournalKeys, row: PageRow): WrittenDate | null {
+  const transcript = decryptTranscript(keys, row);
+  const writtenDate = isReadable(transcript) ? transcript.writtenDate : null;
+  return writtenDate?.year === null ? writtenDate : null;
 }

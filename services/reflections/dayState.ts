@@ -36,7 +36,7 @@ function getDayStatus(
 ): DayStatus {
   if (status === 'unreadable') return status;
 
-  const pageJobs = pages.flatMap((page) => page.job ?? []);
+  const pageJobs = pages.filter((page) => page.status !== 'done').flatMap((page) => page.job ?? []);
   const pauseReason = getPauseReason(journal);
   if (pageJobs.length > 0 && pauseReason) return pauseReason;
   if (pageJobs.some(({ errorCode }) => errorCode === null)) return 'reading';

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '@/constants/theme';
+import { translate } from '@/locales';
+import { needsAttention } from '@/services/pages/pageState';
+import type { PageSummary } from '@/services/pages/pageViews';
+import { Introduction } from '../ui/Introduction';
+
+export function PendingSummary({ pages }: { pages: PageSummary[] }): ReactNode {
+  if (pages.length === 0) return null;
+
+  const attentionCount = pages.filter(({ state }) => needsAttention(state)).length;
+  const hasJobs = pages.some(({ job }) => job !== null);
+  return (
+    <View style={styles.summary}>
+      <Introduction
+        title={
+          attentionCount > 0
+            ? translate('page.pending.attentionCount', { count: attentionCount })
+            : translate('page.pending.waitingCount', { count: pages.length })
+        }
+        message={translate(hasJobs ? 'page.pending.keepOpen' : 'page.pending.safe')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { marginBottom: spacing.md },
+});
