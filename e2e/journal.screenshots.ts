@@ -56,14 +56,17 @@ test('the Journal and its search', async ({ app, page }) => {
   await expect(app.getText('No page says that')).toBeVisible();
   await captureScreen(page, 'journal-search-empty');
 
-  // Ends the search's slice after a few pages, and drops the timer of the next slice.
+  // In a new launch, stalls the search at the decryption of its tenth transcript.
+  await page.reload();
   await page.evaluate(() => {
-    const scheduleTimeout = window.setTimeout;
-    let timeMs = performance.now();
-    performance.now = () => (timeMs += 4);
-    window.setTimeout = (callback, delayMs) => {
-      if (delayMs !== 0) return scheduleTimeout(callback, delayMs);
-      window.setTimeout = scheduleTimeout;
+    const decrypt = crypto.subtle.decrypt.bind(crypto.subtle);
+    let transcriptCount = 0;
+    crypto.subtle.decrypt = (algorithm, ...values) => {
+      if (new TextDecoder().decode(algorithm.additionalData).includes('/transcript/'))
+        transcriptCount += 1;
+      return transcriptCount === 10
+        ? new Promise(() => (transcriptCount += 1))
+        : decrypt(algorithm, ...values);
     };
   });
   await page.getByRole('searchbox').fill('river');

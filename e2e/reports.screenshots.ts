@@ -71,6 +71,7 @@ test('week', async ({ app, devApi, page }) => {
   await expect(app.getText('Friday')).toBeVisible();
   await captureScreen(page, 'week', 1450);
   await app.pressButton('Next week');
+  await expect(app.getText('1 of 2')).toBeVisible();
   await captureScreen(page, 'week-threshold');
 
   await devApi.setModelBehavior({ replyNames: ['week_reflection'], refusal: 'No.' });

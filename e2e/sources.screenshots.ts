@@ -64,8 +64,9 @@ test('connecting a reMarkable', async ({ app, devApi, page }) => {
   const hasCursor = (request) => Boolean(request.postDataJSON()?.cursor);
   const releasePulls = await holdRequests(page, '**/pull', hasCursor);
   await app.pressButton('Sync 2 notebooks');
-  await captureState(app, 'tablet-syncing', 'Then 1 more notebook');
+  await captureState(app, 'tablet-syncing', 'This notebook, then 1 more');
   releasePulls();
+  await expect(app.getText('Partly synced').first()).toBeVisible();
   await captureState(app, 'tablet-failures', 'Diary, page 14', 1000);
   await app.pressButton('Disconnect');
   await captureState(app, 'disconnect', 'Disconnect reMarkable?');

@@ -31,6 +31,9 @@ export function HomeScreen(): ReactNode {
           <Skeleton>
             <SkeletonBlock height={MIRROR_CARD_HEIGHT} />
             <SkeletonBlock height={72} />
+            <SkeletonBlock height={12} width="28%" />
+            <SkeletonBlock height={56} />
+            <SkeletonBlock height={68} />
           </Skeleton>
         }
       >

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radii, spacing } from '@/constants/theme';
 import { translate } from '@/locales';
 import type { WordQuestion } from '@/services/auth/phraseChallenge';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+
+/** With larger text, the longest words fit only two to a row. */
+const MAX_THREE_COLUMN_FONT_SCALE = 1.15;
 
 interface Props {
   question: WordQuestion;
@@ -15,6 +18,7 @@ interface Props {
 
 export function WordChoice({ question, selectedWord, isWrong, onSelect }: Props): ReactNode {
   const label = translate('keys.setup.wordNumber', { number: question.wordIndex + 1 });
+  const flexBasis = useWindowDimensions().fontScale > MAX_THREE_COLUMN_FONT_SCALE ? '45%' : '30%';
   const selectedStyle = isWrong ? styles.wrong : styles.selected;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
@@ -30,7 +34,7 @@ export function WordChoice({ question, selectedWord, isWrong, onSelect }: Props)
               role="radio"
               aria-checked={isSelected}
               onPress={() => onSelect(word)}
-              style={[styles.option, isSelected && selectedStyle]}
+              style={[styles.option, { flexBasis }, isSelected && selectedStyle]}
             >
               <Text
                 color={isSelected ? 'background' : 'textPrimary'}
@@ -56,7 +60,6 @@ const styles = StyleSheet.create({
   },
   option: {
     flexGrow: 1,
-    minWidth: '30%',
     paddingHorizontal: 2,
     borderRadius: radii.md,
     borderWidth: 1,

@@ -7,6 +7,9 @@ import type { AdjacentDates } from '@/services/reflections/writtenDates';
 import { Pager } from '../calendar/Pager';
 import { Text } from '../ui/Text';
 
+/** The length of "Wednesday 30 September". A date with its year is set smaller, to fit one line. */
+const MAX_LARGE_TITLE_LENGTH = 22;
+
 interface Props extends AdjacentDates {
   title: string;
   subtitle: string;
@@ -22,14 +25,19 @@ export function PeriodPager({
   nextDate,
   ...labels
 }: Props): ReactNode {
-  const titleVariant = useIsNarrowWindow() ? 'heading' : 'title';
+  const isCompact = useIsNarrowWindow() || title.length > MAX_LARGE_TITLE_LENGTH;
   return (
     <Pager
       {...labels}
       onPrevious={previousDate ? () => router.setParams({ date: previousDate }) : undefined}
       onNext={nextDate ? () => router.setParams({ date: nextDate }) : undefined}
     >
-      <Text variant={titleVariant} role="heading" isCentered style={styles.title}>
+      <Text
+        variant={isCompact ? 'heading' : 'title'}
+        role="heading"
+        isCentered
+        style={styles.title}
+      >
         {joinDayToMonth(title)}
       </Text>
       <Text variant="quote" color="textSecondary" isCentered aria-live="polite">

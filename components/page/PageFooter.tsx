@@ -18,8 +18,7 @@ export function PageFooter({ page }: { page: Page }): ReactNode {
   const isUnreadable = page.transcript === UNREADABLE;
   const isEditable = !isUnreadable && (page.hasTranscript || page.status === 'failed');
   // A stalled page has this action in its notice.
-  const isReprocessable =
-    !isUnreadable && page.hasTranscript && page.job === null && !isStalled(page.state);
+  const isReprocessable = isEditable && page.job === null && !isStalled(page.state);
   const buttonProps = { pageId: page.id, variant: 'plain', style: styles.action } as const;
   return (
     <>

@@ -5,11 +5,11 @@ import type { PageDetails } from '@/services/pages/pageDetails';
 import { Header } from '../ui/Header';
 import { describePageDate } from './describePageDate';
 
-export function PageHeader({ page, action }: { page: PageDetails; action?: ReactNode }): ReactNode {
+export function PageHeader({ page }: { page: PageDetails }): ReactNode {
   const date = describePageDate(page, 'dayMonth', useToday());
   const { position } = page;
   const title = position
     ? translate('page.numberedTitle', { date, number: position.number })
     : date;
-  return <Header title={title} action={action} />;
+  return <Header title={title} />;
 }

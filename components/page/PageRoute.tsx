@@ -9,7 +9,7 @@ import { Header } from '../ui/Header';
 import { navigateBack } from '../ui/navigateBack';
 import { QueryResult } from '../ui/QueryResult';
 import { Screen } from '../ui/Screen';
-import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
+import { Skeleton, SkeletonBlock, SkeletonLines } from '../ui/Skeleton';
 import { usePreviewHeight } from './PagePreview';
 
 /** Loads the page of the route's `id`, and shows the loading, error and missing states. */
@@ -22,6 +22,7 @@ export function PageRoute({ children }: { children: (page: PageDetails) => React
   const placeholder = (
     <Skeleton>
       <SkeletonBlock height={previewHeight} />
+      <SkeletonLines />
     </Skeleton>
   );
   return (

@@ -5,7 +5,7 @@ import { translate } from '@/locales';
 import type { PageDetails } from '@/services/pages/pageDetails';
 import { openDay } from '../mirror/openDay';
 import { ChangedInkNotice } from '../sources/ChangedInkNotice';
-import { IconButton } from '../ui/IconButton';
+import { ListRow } from '../ui/ListRow';
 import { Screen } from '../ui/Screen';
 import { DateSuggestion } from './DateSuggestion';
 import { PageFooter } from './PageFooter';
@@ -31,16 +31,9 @@ export function PageScreen(): ReactNode {
 function PageContent({ page, quote }: { page: PageDetails; quote: string }): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
-  const dayButton = !page.isUndated && (
-    <IconButton
-      icon="sunny-outline"
-      label={translate('page.openDay')}
-      onPress={() => openDay(page.entryDate)}
-    />
-  );
   return (
     <Screen
-      header={<PageHeader page={page} action={dayButton} />}
+      header={<PageHeader page={page} />}
       footer={<PageFooter page={page} />}
       scrollViewRef={scrollViewRef}
     >
@@ -55,6 +48,13 @@ function PageContent({ page, quote }: { page: PageDetails; quote: string }): Rea
         <DateSuggestion page={page} />
         <TranscriptSection page={page} quote={quote} scrollTarget={{ scrollViewRef, contentRef }} />
       </View>
+      {page.position && (
+        <ListRow
+          icon="sunny-outline"
+          title={translate('page.openDay')}
+          onPress={() => openDay(page.entryDate)}
+        />
+      )}
     </Screen>
   );
 }

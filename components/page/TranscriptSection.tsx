@@ -7,14 +7,12 @@ import { isReadable } from '@/services/crypto/envelope';
 import type { Page } from '@/services/pages/pageViews';
 import { getLanguageName } from '@/utils/languages';
 import { findQuote } from '@/utils/textSearch';
+import { ProsePlaceholder } from '../statements/ProsePlaceholder';
 import { Section } from '../ui/Section';
-import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { MarkedText } from './MarkedText';
 import { QuoteScroller, type ScrollTarget } from './QuoteScroller';
-
-const PLACEHOLDER_LINE_WIDTHS = ['100%', '92%', '96%', '55%'] as const;
 
 interface Props {
   page: Page;
@@ -72,11 +70,7 @@ export function TranscriptSection({
 function TranscriptPlaceholder(): ReactNode {
   return (
     <Section title={translate('page.transcript')}>
-      <Skeleton>
-        {PLACEHOLDER_LINE_WIDTHS.map((width) => (
-          <SkeletonBlock key={width} height={12} width={width} />
-        ))}
-      </Skeleton>
+      <ProsePlaceholder />
     </Section>
   );
 }

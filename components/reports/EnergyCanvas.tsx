@@ -27,7 +27,7 @@ export function EnergyCanvas({
   hasTrendLine,
   selectedIndex,
 }: Props): ReactNode {
-  const { dots, linePaths, areaPaths, trendLine } = useMemo(
+  const { dots, linePaths, areaPaths, barPaths, trendLine } = useMemo(
     () => computeChartGeometry(energyByDay, width),
     [energyByDay, width],
   );
@@ -38,7 +38,7 @@ export function EnergyCanvas({
       {GRID_ENERGIES.map(getEnergyY).map((y) => (
         <Line key={y} p1={{ x: 0, y }} p2={{ x: width, y }} color={colors.border} strokeWidth={1} />
       ))}
-      {areaPaths.map((path) => (
+      {[...areaPaths, ...barPaths].map((path) => (
         <Path key={path} path={path}>
           <LinearGradient
             start={{ x: 0, y: 0 }}

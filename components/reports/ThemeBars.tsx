@@ -59,7 +59,7 @@ export function ThemeBars({ period, rows }: Props): ReactNode {
 const styles = StyleSheet.create({
   rows: { marginVertical: -spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xs },
-  theme: { flex: 9 },
+  theme: { flex: 9, minWidth: 0 },
   bar: { flex: 9 },
   value: { flex: 5, textAlign: 'right' },
 });

@@ -6,11 +6,12 @@ describe('computeChartGeometry', () => {
     expect(computeChartGeometry([2, 1, null, 3, 5, 3, null], 700).linePaths).toHaveLength(2);
   });
 
-  it('draws a day between two gaps as a dot without a line', () => {
+  it('draws a day between two gaps as a dot on a bar, without a line', () => {
     expect(computeChartGeometry([null, 4, null], 300)).toEqual({
       dots: [{ x: 150, y: getEnergyY(4), dayIndex: 1 }],
       linePaths: [],
       areaPaths: [],
+      barPaths: [`M 130 ${getEnergyY(4)} h 40 V 140 h -40 Z`],
       trendLine: null,
     });
   });

@@ -3,6 +3,8 @@ import { fitLine, splitIntoSegments, type Point } from '@/utils/statistics';
 export const PLOT_HEIGHT = 140;
 /** Keeps the dots of the lowest and highest energy inside the canvas. */
 const PLOT_PADDING = 10;
+/** Of a day's column. */
+const BAR_WIDTH_RATIO = 0.4;
 const MIN_ENERGY = 1;
 const MAX_ENERGY = 5;
 export const GRID_ENERGIES = [5, 3, 1];
@@ -12,6 +14,8 @@ interface ChartGeometry {
   dots: (Point & { dayIndex: number })[];
   linePaths: string[];
   areaPaths: string[];
+  /** The area beneath each day that has no written neighbor, and so no line. */
+  barPaths: string[];
   /** The ends of the least-squares line, at the first and last day with a value. */
   trendLine: [Point, Point] | null;
 }
@@ -33,6 +37,10 @@ export function computeChartGeometry(energyByDay: (number | null)[], width: numb
     .filter(({ length }) => length > 1)
     .map((segment) => segment.map(projectPoint));
 
+  const isolatedPoints = segments
+    .filter(({ length }) => length === 1)
+    .flat()
+    .map(projectPoint);
   const points = segments.flat();
   const getTrendEnergy = fitLine(points);
   const trendPoints = points.map(({ x }) => projectPoint({ x, y: getTrendEnergy(x) }));
@@ -42,6 +50,7 @@ export function computeChartGeometry(energyByDay: (number | null)[], width: numb
     dots: points.map((point) => ({ ...projectPoint(point), dayIndex: point.x })),
     linePaths: curves.map(createLinePath),
     areaPaths: curves.map(createAreaPath),
+    barPaths: isolatedPoints.map((point) => createBarPath(point, columnWidth * BAR_WIDTH_RATIO)),
     trendLine: trendStart && trendEnd ? [trendStart, trendEnd] : null,
   };
 }
@@ -69,4 +78,8 @@ function createLinePath(points: Point[]): string {
 function createAreaPath(points: Point[]): string {
   const leftX = Math.min(...points.map(({ x }) => x));
   return `${createLinePath(points)} V ${PLOT_HEIGHT} H ${leftX} Z`;
+}
+
+function createBarPath({ x, y }: Point, width: number): string {
+  return `M ${x - width / 2} ${y} h ${width} V ${PLOT_HEIGHT} h ${-width} Z`;
 }

@@ -49,7 +49,19 @@ export function SkeletonBlock({ height, width = '100%' }: BlockProps): ReactNode
   return <View style={[styles.block, { height, width }]} />;
 }
 
+/** The shape of a paragraph. */
+export function SkeletonLines(): ReactNode {
+  return (
+    <View style={styles.lines}>
+      <SkeletonBlock height={12} />
+      <SkeletonBlock height={12} width="92%" />
+      <SkeletonBlock height={12} width="58%" />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   skeleton: { gap: spacing.md },
+  lines: { gap: 12, paddingVertical: 6 },
   block: { backgroundColor: colors.border, borderRadius: radii.lg },
 });

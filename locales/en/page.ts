@@ -5,7 +5,7 @@ export const page = {
   position: 'Page %{number} of %{pageCount}',
   previousPage: 'Previous page',
   nextPage: 'Next page',
-  openDay: 'Open the mirror of this day',
+  openDay: 'This day’s mirror',
   transcript: 'What we read',
   editedByUser: 'Corrected by you',
   uncertainWords: {

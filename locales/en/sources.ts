@@ -33,8 +33,8 @@ export const sources = {
     looking: 'Looking for new writing.',
     progress: {
       zero: 'Bringing in pages',
-      one: 'Then 1 more notebook',
-      other: 'Then %{count} more notebooks',
+      one: 'This notebook, then 1 more',
+      other: 'This notebook, then %{count} more',
     },
     result: { zero: 'Nothing was new.', one: '1 page came in.', other: '%{count} pages came in.' },
     automatic: 'Longhand syncs each time you open it.',
@@ -67,7 +67,8 @@ export const sources = {
       enterCode: 'Enter its eight letters here, within a few minutes.',
       codeLabel: 'One-time code',
       codeMissing: 'Enter the eight letters of the code.',
-      footnote: 'The pairing is encrypted with your key. Longhand only reads with it.',
+      footnote:
+        'The connection is stored under your key. Longhand reads your notebooks and never changes them.',
     },
     supernote: {
       headline: 'Sign in to Supernote',
