@@ -84,6 +84,9 @@ export const textVariants = {
 
 export type TextVariant = keyof typeof textVariants;
 
+/** Above this scale, layouts stack, and the text of bars, grids and charts stops growing. */
+export const LARGE_FONT_SCALE = 1.3;
+
 export const spacing = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
 export const radii = { sm: 6, md: 12, lg: 16, xl: 20, pill: 999 } as const;
 export const sizes = { screenPadding: 24, button: 52, touchTarget: 44 } as const;

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Dimensions, Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppRoot } from '@/AppRoot';
 import { colors } from '@/constants/theme';
@@ -10,6 +10,12 @@ import { DevMenu } from './menu/DevMenu';
 const MAX_PHONE_WIDTH = 480;
 
 const dependencies = createDevDependencies();
+
+if (Platform.OS === 'web') {
+  Dimensions.addEventListener('change', ({ window }) => {
+    window.fontScale = getDevSettings().fontScale;
+  });
+}
 
 export function DevApp(): ReactNode {
   return (

@@ -7,6 +7,8 @@ interface DevSettings extends FakeBillingSettings {
   isMenuVisible: boolean;
   /** Added to the real time. */
   clockOffsetMs: number;
+  /** Reported by the browser preview from the next resize, since a browser has no text size. */
+  fontScale: number;
 }
 
 declare global {
@@ -26,6 +28,7 @@ export function getDevSettings(): DevSettings {
     apiUrl: `http://${getServerHostname()}:${process.env.EXPO_PUBLIC_SERVER_PORT ?? 4000}`,
     isMenuVisible: true,
     clockOffsetMs: 0,
+    fontScale: 1,
     ...DEFAULT_BILLING_SETTINGS,
     ...globalThis.longhandDevSettings,
   };

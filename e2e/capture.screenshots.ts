@@ -24,6 +24,7 @@ test('add page', async ({ app, page }) => {
   await expect(app.getText('Before your first page')).toBeVisible();
   await captureScreen(page, 'add-notice');
   await app.pressButton('I understand');
+  await expect(page.getByRole('dialog')).toBeHidden();
   await captureScreen(page, 'add');
   await captureSheet(app, /Photograph your pages/, 'add-camera-denied');
   await app.setIsOnline(false);

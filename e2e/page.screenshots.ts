@@ -56,6 +56,7 @@ test('a page and its actions', async ({ app, page }) => {
     ['Delete', 'page-delete'],
   ]) {
     await app.pressButton(buttonName);
+    await expect(page.getByRole('dialog')).toBeVisible();
     await captureScreen(page, screenName);
     await app.pressButton('Close');
   }
@@ -174,6 +175,7 @@ test('pending pages', async ({ app, devApi, page }) => {
 
   await app.setIsOnline(false);
   await app.pressButton('Reprocess all');
+  await expect(app.getText('3 pages on their way')).toBeVisible();
   await captureScreen(page, 'pending-offline');
 
   await devApi.setModelBehavior({ replyNames: ['recognition'], delayMs: 5000 });

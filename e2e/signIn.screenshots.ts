@@ -96,6 +96,7 @@ test('account deleted on another phone', async ({ app, page }) => {
   await expect(app.getText('Keep your old journal?')).toBeVisible();
   await captureScreen(page, 'auth-orphaned-journal');
   await app.pressButton('Create export');
+  await expect(app.getText('Your export is ready')).toBeVisible();
   await captureScreen(page, 'auth-orphaned-journal-exported');
   await app.pressButton('Erase it and continue');
   await captureScreen(page, 'auth-orphaned-journal-erase');
@@ -134,6 +135,7 @@ test('sign-out sheets', async ({ app, page }) => {
   await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(2);
   await page.goto('/settings');
   await app.pressButton('Sign out');
+  await expect(app.getText('Sign out anyway')).toBeVisible();
   await captureScreen(page, 'auth-sign-out-unsent');
   await app.pressButton('Sign out anyway');
   await expect(page.getByLabel('Your e-mail')).toBeVisible();

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useSession, useSessionState } from '@/hooks/useSession';
 import { translate } from '@/locales';
 import { requestSignInLink } from '@/services/auth/signInRequest';
@@ -37,6 +38,7 @@ export function WelcomeScreen(): ReactNode {
 
 function EmailForm({ initialEmail }: { initialEmail: string }): ReactNode {
   const session = useSession();
+  const hasLargeText = useHasLargeText();
   const [email, setEmail] = useState(initialEmail);
   const linkRequest = useMutation({ mutationFn: () => requestSignInLink(session, email) });
 
@@ -70,7 +72,11 @@ function EmailForm({ initialEmail }: { initialEmail: string }): ReactNode {
         onPress={submitEmail}
         style={styles.submit}
       />
-      <Touchable role="link" onPress={() => router.push('/privacy')} style={styles.footnote}>
+      <Touchable
+        role="link"
+        onPress={() => router.push('/privacy')}
+        style={!hasLargeText && styles.footnote}
+      >
         <Text variant="caption" color="textTertiary" isCentered>
           {translate('auth.welcome.footnote')}{' '}
           <Text variant="caption" color="accent">

@@ -18,7 +18,8 @@ const BENEFITS = [
 ] as const;
 
 export function PaywallIntroduction({ reason }: { reason: PaywallReason }): ReactNode {
-  const isCompact = useWindowDimensions().height < MIN_HEIGHT_FOR_BENEFITS;
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_HEIGHT_FOR_BENEFITS;
   const pendingPageCount = usePendingPageCount();
   const title = translate(`billing.titles.${reason}`);
   const sentences = [translate(`billing.messages.${reason}`)];

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, sizes, spacing } from '@/constants/theme';
+import { colors, LARGE_FONT_SCALE, sizes, spacing } from '@/constants/theme';
 import { useAccess } from '@/hooks/useJournal';
 import { translate } from '@/locales';
 import { getPaywallReason } from '@/services/billing/purchases';
@@ -14,10 +14,20 @@ export function ReadOnlyBanner(): ReactNode {
   return (
     <Touchable onPress={() => router.push('/paywall')} style={styles.banner}>
       <Icon name="book-outline" size={16} />
-      <Text variant="bodySmall" isStrong style={styles.title}>
+      <Text
+        variant="bodySmall"
+        isStrong
+        style={styles.title}
+        maxFontSizeMultiplier={LARGE_FONT_SCALE}
+      >
         {translate('billing.readOnly.title')}
       </Text>
-      <Text variant="bodySmall" color="accent" style={styles.reason}>
+      <Text
+        variant="bodySmall"
+        color="accent"
+        style={styles.reason}
+        maxFontSizeMultiplier={LARGE_FONT_SCALE}
+      >
         {translate(`billing.readOnly.${reason}`)}
       </Text>
       <Icon name="chevron-forward" size={14} />

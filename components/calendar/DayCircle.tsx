@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii } from '@/constants/theme';
+import { colors, LARGE_FONT_SCALE, radii } from '@/constants/theme';
 import type { IsoDate } from '@/utils/dates';
 import { formatDate } from '@/utils/formatDate';
 import { Text } from '../ui/Text';
@@ -46,7 +46,7 @@ export function DayCircle({
             variant="bodySmall"
             color={isFilled ? 'background' : 'textSecondary'}
             isStrong={isFilled}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={LARGE_FONT_SCALE}
           >
             {formatDate(date, 'day')}
           </Text>

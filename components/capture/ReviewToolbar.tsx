@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sizes } from '@/constants/theme';
+import { LARGE_FONT_SCALE, sizes } from '@/constants/theme';
 import { translate } from '@/locales';
 import { canSplitDraft, type Draft } from '@/services/imports/drafts';
 import { Icon, type IconName } from '../ui/Icon';
@@ -59,7 +59,7 @@ function ToolButton({ icon, label, isDisabled, onPress }: ToolButtonProps): Reac
   return (
     <Touchable aria-label={label} disabled={isDisabled} onPress={onPress} style={styles.tool}>
       <Icon name={icon} size={20} />
-      <Text variant="caption" color="textSecondary">
+      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={LARGE_FONT_SCALE}>
         {label}
       </Text>
     </Touchable>

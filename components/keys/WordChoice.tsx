@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { translate } from '@/locales';
 import type { WordQuestion } from '@/services/auth/phraseChallenge';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-
-/** With larger text, the longest words fit only two to a row. */
-const MAX_THREE_COLUMN_FONT_SCALE = 1.15;
 
 interface Props {
   question: WordQuestion;
@@ -18,7 +16,7 @@ interface Props {
 
 export function WordChoice({ question, selectedWord, isWrong, onSelect }: Props): ReactNode {
   const label = translate('keys.setup.wordNumber', { number: question.wordIndex + 1 });
-  const flexBasis = useWindowDimensions().fontScale > MAX_THREE_COLUMN_FONT_SCALE ? '45%' : '30%';
+  const flexBasis = useHasLargeText() ? '45%' : '30%';
   const selectedStyle = isWrong ? styles.wrong : styles.selected;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
@@ -40,6 +38,8 @@ export function WordChoice({ question, selectedWord, isWrong, onSelect }: Props)
                 color={isSelected ? 'background' : 'textPrimary'}
                 isStrong={isSelected}
                 isCentered
+                numberOfLines={1}
+                adjustsFontSizeToFit
               >
                 {word}
               </Text>

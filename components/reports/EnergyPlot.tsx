@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { LARGE_FONT_SCALE } from '@/constants/theme';
 import { translate } from '@/locales';
 import type { ReportView } from '@/services/reflections/reportViews';
 import type { DailyMirror } from '@/services/reflections/schemas';
@@ -58,7 +59,12 @@ export function EnergyPlot({
 
 export function AxisLabel({ children }: { children: ReactNode }): ReactNode {
   return (
-    <Text variant="caption" color="textTertiary" isCentered maxFontSizeMultiplier={1.3}>
+    <Text
+      variant="caption"
+      color="textTertiary"
+      isCentered
+      maxFontSizeMultiplier={LARGE_FONT_SCALE}
+    >
       {children}
     </Text>
   );

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { translate } from '@/locales';
 import { getPeriodRange, type Period } from '@/services/reflections/periods';
 import { Paragraph } from '../ui/Paragraph';
@@ -18,6 +19,7 @@ interface Props {
 /** A bar chart of themes. Each row opens the theme's days and quotes. */
 export function ThemeBars({ period, rows }: Props): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
+  const hasLargeText = useHasLargeText();
   // The toggle takes the space of a row, so it never hides just one.
   const isCollapsible = rows.length > COLLAPSED_ROW_COUNT + 1;
   const visibleRows = isCollapsible && !isExpanded ? rows.slice(0, COLLAPSED_ROW_COUNT) : rows;
@@ -36,7 +38,7 @@ export function ThemeBars({ period, rows }: Props): ReactNode {
           onPress={() => openTheme(theme)}
           style={styles.row}
         >
-          <Paragraph text={theme} style={styles.theme} />
+          <Paragraph text={theme} style={hasLargeText ? styles.stackedTheme : styles.theme} />
           <View style={styles.bar}>{bar}</View>
           <Text variant="bodySmall" color="textSecondary" style={styles.value}>
             {value}
@@ -58,8 +60,16 @@ export function ThemeBars({ period, rows }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   rows: { marginVertical: -spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
   theme: { flex: 9, minWidth: 0 },
+  stackedTheme: { width: '100%' },
   bar: { flex: 9 },
   value: { flex: 5, textAlign: 'right' },
 });

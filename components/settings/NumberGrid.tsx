@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii } from '@/constants/theme';
+import { colors, LARGE_FONT_SCALE, radii } from '@/constants/theme';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -44,6 +44,7 @@ export function NumberGrid({
                 isStrong={isSelected}
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                maxFontSizeMultiplier={LARGE_FONT_SCALE}
               >
                 {formatValue(value)}
               </Text>

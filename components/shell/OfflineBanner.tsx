@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, spacing } from '@/constants/theme';
+import { colors, LARGE_FONT_SCALE, spacing } from '@/constants/theme';
 import { usePendingPageCount } from '@/hooks/usePages';
 import { translate } from '@/locales';
 import { Icon } from '../ui/Icon';
@@ -11,7 +11,12 @@ export function OfflineBanner(): ReactNode {
   return (
     <View accessible role="status" aria-live="polite" style={styles.banner}>
       <Icon name="cloud-offline-outline" size={16} color="info" />
-      <Text variant="bodySmall" color="info" style={styles.text}>
+      <Text
+        variant="bodySmall"
+        color="info"
+        style={styles.text}
+        maxFontSizeMultiplier={LARGE_FONT_SCALE}
+      >
         {translate('common.offline', { count })}
       </Text>
     </View>

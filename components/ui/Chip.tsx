@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, radii, sizes } from '@/constants/theme';
+import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -37,7 +37,7 @@ export function Chip({ label, onPress, isSelected, isDisabled, style }: Props): 
 }
 
 const styles = StyleSheet.create({
-  target: { minWidth: sizes.touchTarget, maxWidth: '100%' },
+  target: { minWidth: sizes.touchTarget, maxWidth: '100%', paddingVertical: spacing.xs },
   chip: {
     paddingHorizontal: 13,
     paddingVertical: 7,

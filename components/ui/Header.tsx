@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '@/constants/theme';
+import { LARGE_FONT_SCALE, sizes, spacing } from '@/constants/theme';
 import { translate } from '@/locales';
 import { IconButton } from './IconButton';
 import { navigateBack } from './navigateBack';
@@ -17,7 +17,14 @@ export function Header({ title, action, onBack = navigateBack }: Props): ReactNo
   return (
     <View style={styles.bar}>
       <IconButton icon="chevron-back" label={translate('common.back')} onPress={onBack} />
-      <Text variant="heading" role="heading" isCentered numberOfLines={2} style={styles.title}>
+      <Text
+        variant="heading"
+        role="heading"
+        isCentered
+        numberOfLines={2}
+        style={styles.title}
+        maxFontSizeMultiplier={LARGE_FONT_SCALE}
+      >
         {title}
       </Text>
       <View style={styles.action}>{action}</View>

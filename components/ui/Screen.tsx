@@ -16,7 +16,7 @@ export const ScreenBannerContext = createContext<ReactNode>(null);
 
 interface Props {
   header?: ReactNode;
-  /** Stays at the bottom, above the keyboard. */
+  /** Stays at the bottom, above the keyboard. It scrolls if large text makes it too tall. */
   footer?: ReactNode;
   /** False for content that scrolls itself or fills the screen; it then gets no padding. */
   isScrollable?: boolean;
@@ -69,6 +69,7 @@ export function Screen({
         <ScrollView
           ref={scrollViewRef}
           refreshControl={refreshControl}
+          style={styles.body}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.scrollContent,
@@ -78,14 +79,20 @@ export function Screen({
           {children}
         </ScrollView>
       ) : (
-        <View style={styles.fixedContent}>{children}</View>
+        <View style={styles.body}>{children}</View>
       )}
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: bottomPadding }]}>
+        <View style={styles.footer}>
           {isScrollable && (
             <LinearGradient colors={gradients.footerFade} style={styles.footerFade} />
           )}
-          {footer}
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.footerContent, { paddingBottom: bottomPadding }]}
+          >
+            {footer}
+          </ScrollView>
         </View>
       ) : null}
     </KeyboardAvoidingView>
@@ -102,7 +109,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
-  fixedContent: { flex: 1 },
+  body: { flex: 1 },
   footerFade: {
     position: 'absolute',
     top: -12,
@@ -111,5 +118,10 @@ const styles = StyleSheet.create({
     height: 12,
     pointerEvents: 'none',
   },
-  footer: { gap: spacing.sm, paddingHorizontal: sizes.screenPadding, paddingTop: spacing.sm },
+  footer: { flexShrink: 1 },
+  footerContent: {
+    gap: spacing.sm,
+    paddingHorizontal: sizes.screenPadding,
+    paddingTop: spacing.sm,
+  },
 });

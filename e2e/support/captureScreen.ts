@@ -6,6 +6,7 @@ const DEVICES = [
   { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
 ];
 const LAYOUT_DELAY_MS = 250;
+const MAX_FONT_SCALE = 2;
 
 /**
  * Writes `screenshots/<width>/<name>.png` for each phone size and for large text, and checks accessibility.
@@ -31,22 +32,40 @@ export async function captureScreen(page: Page, name: string, contentHeight?: nu
   await captureLargeText(page, name);
 }
 
-/** Approximates a phone's largest text size with the limits that `Text` sets. */
+async function setFontScale(page: Page, fontScale: number) {
+  await page.evaluate((value) => {
+    globalThis.longhandDevSettings.fontScale = value;
+    visualViewport.dispatchEvent(new Event('resize'));
+  }, fontScale);
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+}
+
+/** Approximates a phone's largest text size, by scaling each text as far as its props allow. */
 async function captureLargeText(page: Page, name: string) {
-  const style = await page.evaluate(() =>
-    [...document.querySelectorAll('[dir], input, textarea')]
+  await setFontScale(page, MAX_FONT_SCALE);
+  const style = await page.evaluate(() => {
+    function getTextScale(element) {
+      const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
+      for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
+        const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+        if (allowFontScaling === false) break;
+        if (maxFontSizeMultiplier) return maxFontSizeMultiplier;
+      }
+      return 1;
+    }
+
+    return [...document.querySelectorAll('[dir], span, input, textarea')]
       .map((element, index) => {
         element.dataset.textIndex = index;
-        const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-        const scale = /DMSans|Cormorant/.test(fontFamily)
-          ? Math.min(2, 44 / parseFloat(fontSize))
-          : 1;
+        const { fontSize, lineHeight } = getComputedStyle(element);
+        const scale = getTextScale(element);
         return `[data-text-index="${index}"] {
           font-size: calc(${fontSize} * ${scale}) !important;
           line-height: calc(${lineHeight} * ${scale}) !important;
         }`;
       })
-      .join(''),
-  );
+      .join('');
+  });
   await page.screenshot({ path: `screenshots/large-text/${name}.png`, style });
+  await setFontScale(page, 1);
 }

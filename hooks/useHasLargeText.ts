@@ -1,0 +1,6 @@
+import { useWindowDimensions } from 'react-native';
+import { LARGE_FONT_SCALE } from '@/constants/theme';
+
+export function useHasLargeText(): boolean {
+  return useWindowDimensions().fontScale > LARGE_FONT_SCALE;
+}
