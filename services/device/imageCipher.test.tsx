@@ -13,7 +13,7 @@ jest.mock('expo-crypto', () => ({
 const KEY = new Uint8Array(32).fill(1);
 const CONTENT = Uint8Array.of(2);
 const ASSOCIATED_DATA = Uint8Array.of(3);
-const SEALED_DATA = Uint8Array.of(4);
+const SEALED_DATA = new Uint8Array(12 + CONTENT.length + 16).fill(4);
 
 describe('imageCipher', () => {
   it('encrypts with the associated data, and leaves the nonce to the native module', async () => {
@@ -30,12 +30,18 @@ describe('imageCipher', () => {
   it('decrypts the combined form with the associated data', async () => {
     aesDecryptAsync.mockResolvedValue(CONTENT);
 
-    expect(await imageCipher.decrypt(KEY, SEALED_DATA, ASSOCIATED_DATA)).toBe(CONTENT);
+    expect(await imageCipher.decrypt(KEY, SEALED_DATA, ASSOCIATED_DATA)).toEqual(CONTENT);
     expect(aesDecryptAsync).toHaveBeenCalledWith(
       { combinedBytes: SEALED_DATA },
       { keyBytes: KEY },
       { additionalData: ASSOCIATED_DATA },
     );
+  });
+
+  it('removes the unused bytes at the end of the native output buffer', async () => {
+    aesDecryptAsync.mockResolvedValue(Uint8Array.of(...CONTENT, ...new Uint8Array(16)));
+
+    expect(await imageCipher.decrypt(KEY, SEALED_DATA, ASSOCIATED_DATA)).toEqual(CONTENT);
   });
 
   it('returns the SHA-256 digest as bytes', async () => {

@@ -8,6 +8,8 @@ import {
 } from 'expo-crypto';
 import type { ImageCipher } from '../dependencies';
 
+const NONCE_AND_TAG_BYTES = 12 + 16;
+
 export const imageCipher: ImageCipher = {
   async encrypt(key, plaintext, additionalData) {
     const aesKey = await AESEncryptionKey.import(key);
@@ -17,7 +19,11 @@ export const imageCipher: ImageCipher = {
 
   async decrypt(key, sealedData, additionalData) {
     const aesKey = await AESEncryptionKey.import(key);
-    return aesDecryptAsync(AESSealedData.fromCombined(sealedData), aesKey, { additionalData });
+    const plaintext = await aesDecryptAsync(AESSealedData.fromCombined(sealedData), aesKey, {
+      additionalData,
+    });
+    // On Android 9 and earlier, the module's output buffer ends with 16 unused bytes.
+    return plaintext.subarray(0, sealedData.length - NONCE_AND_TAG_BYTES);
   },
 
   async computeSha256(content) {
