@@ -1,13 +1,7 @@
 import { createApiClient, readResponse } from '../api/client';
 import { getSecretKey } from '../auth/accountStorage';
-import { eraseLocalAccount } from '../auth/sessionLifecycle';
+import { expireSession } from '../auth/readSessionState';
 import { getAccount, type Session } from '../auth/sessionState';
-import {
-  clearDeletionFlagOnSuccess,
-  isDeletionUnconfirmed,
-  setIsDeletionUnconfirmed,
-} from '../auth/unconfirmedDeletion';
-import type { Dependencies } from '../dependencies';
 import { getErrorCode } from '../errors';
 
 const MAX_ATTEMPT_COUNT = 3;
@@ -18,37 +12,30 @@ type DeletionOutcome = 'deleted' | 'unconfirmed';
 /** Deletes the account on the server, then erases it from this phone. */
 export async function deleteAccount(session: Session): Promise<DeletionOutcome> {
   const { dependencies } = session;
-  const { api, user } = getAccount(session);
+  const { user } = getAccount(session);
   const sessionToken = await dependencies.secretStore.getItem(
     getSecretKey('sessionToken', user.id),
   );
   if (!sessionToken) throw new Error(`User ${user.id} has no stored sessionToken`);
-  if (!(await isDeletionUnconfirmed(dependencies, user.id))) {
-    // A later 401 counts as success only because the session is valid now.
-    await readResponse(api.GET('/account'));
-    await setIsDeletionUnconfirmed(dependencies, user.id, true);
-  }
+  // The account's client would abort the deletion when a concurrent request gets a 401.
+  const api = createApiClient(dependencies);
+  const headers = { Authorization: `Bearer ${sessionToken}` };
+
+  // Rejects while offline, when it is certain that nothing was deleted.
+  await readResponse(api.GET('/health'));
 
   for (let attemptCount = 0; attemptCount < MAX_ATTEMPT_COUNT; attemptCount += 1) {
-    if ((await requestDeletion(dependencies, sessionToken)) === 'deleted') {
-      await eraseLocalAccount(session, user.id, 'accountDeleted');
-      return 'deleted';
+    try {
+      await readResponse(api.DELETE('/account', { headers }));
+    } catch (error) {
+      if (getErrorCode(error) === 'unauthorized') {
+        await expireSession(session, user, { hasDeletedAccount: false });
+        throw error;
+      }
+      if (getErrorCode(error) !== 'account_deleted') continue;
     }
-  }
-  clearDeletionFlagOnSuccess(dependencies, user.id, api);
-  return 'unconfirmed';
-}
-
-/** Uses a client of its own, because the account's client aborts its requests on a 401. */
-async function requestDeletion(
-  dependencies: Dependencies,
-  sessionToken: string,
-): Promise<DeletionOutcome> {
-  const headers = { Authorization: `Bearer ${sessionToken}` };
-  try {
-    await readResponse(createApiClient(dependencies).DELETE('/account', { headers }));
+    await expireSession(session, user, { hasDeletedAccount: true });
     return 'deleted';
-  } catch (error) {
-    return getErrorCode(error) === 'unauthorized' ? 'deleted' : 'unconfirmed';
   }
+  return 'unconfirmed';
 }

@@ -11,11 +11,15 @@ const LONG_REQUEST_PATTERN = /\/(process\?|reflect|pdf\/|sources\/|pages\/[^/]+(
 
 export type ApiClient = Client<paths>;
 
+/** A proxy's error response has no `code`. */
+type ErrorBody = Partial<ApiSchemas['ErrorResponse']>;
+
 interface ApiSession {
   sessionToken: string;
   /** Aborts every request of the session. */
   signal: AbortSignal;
-  onUnauthorized: () => void;
+  /** `hasDeletedAccount`: the server confirms that this session deleted its account. */
+  onUnauthorized: (hasDeletedAccount: boolean) => void;
 }
 
 /** Request options that send a `Uint8Array` body unchanged. */
@@ -33,16 +37,25 @@ export function createApiClient(dependencies: Dependencies, session?: ApiSession
       const timeoutSignal = AbortSignal.timeout(isLong ? LONG_TIMEOUT_MS : DEFAULT_TIMEOUT_MS);
       const signals = [request.signal, timeoutSignal, ...(session ? [session.signal] : [])];
       const response = await dependencies.fetch(request, { signal: AbortSignal.any(signals) });
-      if (response.status === 401) session?.onUnauthorized();
+      if (response.status === 401) {
+        session?.onUnauthorized((await readErrorBody(response))?.code === 'account_deleted');
+      }
       return response;
     },
   });
 }
 
+/** Leaves the body of `response` unread. Resolves with null if the body is not JSON. */
+function readErrorBody(response: Response): Promise<ErrorBody | null> {
+  return response
+    .clone()
+    .json()
+    .catch(() => null);
+}
+
 interface ApiResult<Data> {
   data?: Data;
-  /** A proxy's error response has no `code`. */
-  error?: Partial<ApiSchemas['ErrorResponse']>;
+  error?: ErrorBody;
   response: Response;
 }
 

@@ -16,7 +16,7 @@ export function createAccount(
   dependencies: Dependencies,
   sessionToken: string,
   user: User,
-  onSessionExpired: () => void,
+  onSessionExpired: (hasDeletedAccount: boolean) => void,
 ): Account {
   const controller = new AbortController();
   return {
@@ -24,10 +24,10 @@ export function createAccount(
     api: createApiClient(dependencies, {
       sessionToken,
       signal: controller.signal,
-      onUnauthorized() {
+      onUnauthorized(hasDeletedAccount) {
         if (controller.signal.aborted) return;
         controller.abort();
-        onSessionExpired();
+        onSessionExpired(hasDeletedAccount);
       },
     }),
     abortRequests: () => controller.abort(),

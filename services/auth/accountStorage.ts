@@ -6,7 +6,6 @@ import type { JournalKeys } from '../crypto/keys';
 import type { Dependencies } from '../dependencies';
 import { deleteLocalJournal } from '../journal/openJournal';
 import { readPreference, writePreference, type Preference } from '../preferences';
-import { setIsDeletionUnconfirmed } from './unconfirmedDeletion';
 
 const userSchema = z.object({
   id: z.string(),
@@ -105,7 +104,6 @@ export async function deleteAccountData(dependencies: Dependencies, userId: stri
   await removeInactiveUser(dependencies, userId);
   const currentUser = await readPreference(dependencies, CURRENT_USER);
   if (currentUser?.id === userId) await writePreference(dependencies, CURRENT_USER, null);
-  await setIsDeletionUnconfirmed(dependencies, userId, false);
 }
 
 async function removeInactiveUser(dependencies: Dependencies, userId: string): Promise<void> {

@@ -18,7 +18,6 @@ import {
 } from './accountStorage';
 import { runTransition, type Session, type SessionState } from './sessionState';
 import { readSignedOutState } from './signInRequest';
-import { clearDeletionFlagOnSuccess, isDeletionUnconfirmed } from './unconfirmedDeletion';
 
 const OFFLINE_DEPENDENCIES: Pick<Dependencies, 'fetch' | 'connectivity'> = {
   fetch: () => Promise.reject(new Error('An orphaned journal sends no requests')),
@@ -42,11 +41,9 @@ export async function readSessionState(session: Session): Promise<SessionState> 
   ]);
   if (!sessionToken) return readSignedOutState(dependencies);
 
-  const onSessionExpired = (): void => void expireSession(session, user);
-  const account = createAccount(dependencies, sessionToken, user, onSessionExpired);
-  if (await isDeletionUnconfirmed(dependencies, user.id)) {
-    clearDeletionFlagOnSuccess(dependencies, user.id, account.api);
-  }
+  const account = createAccount(dependencies, sessionToken, user, (hasDeletedAccount) => {
+    void expireSession(session, user, { hasDeletedAccount });
+  });
   const orphanedJournal = await openOrphanedJournal(dependencies, user);
   if (orphanedJournal) return { status: 'orphanedJournal', account, journal: orphanedJournal };
   return openAccount(dependencies, account, storedKey);
@@ -89,10 +86,14 @@ async function openOrphanedJournal(
 }
 
 /** Keeps the key and the waiting pages for the next sign-in, unless this phone deleted the account. */
-function expireSession(session: Session, user: User): Promise<void> {
+export function expireSession(
+  session: Session,
+  user: User,
+  { hasDeletedAccount }: { hasDeletedAccount: boolean },
+): Promise<void> {
   const { dependencies } = session;
   return runTransition(session, async () => {
-    if (await isDeletionUnconfirmed(dependencies, user.id)) {
+    if (hasDeletedAccount) {
       await deleteAccountData(dependencies, user.id);
       return { status: 'accountDeleted' };
     }

@@ -29,13 +29,9 @@ export function startSession(session: Session, sessionToken: string, user: User)
 }
 
 /** Removes the key, journal and session of `userId` from this phone. */
-export function eraseLocalAccount(
-  session: Session,
-  userId: string,
-  reason?: 'accountDeleted',
-): Promise<void> {
+export function eraseLocalAccount(session: Session, userId: string): Promise<void> {
   return runTransition(session, async () => {
     await deleteAccountData(session.dependencies, userId);
-    return reason ? { status: reason } : readSessionState(session);
+    return readSessionState(session);
   });
 }

@@ -7,6 +7,7 @@ import {
   waitForBlobFile,
 } from '../../test/pages.js';
 import { startTestServer } from '../../test/testServer.js';
+import { createSession } from '../auth/sessions.js';
 import { finishAccountDeletions } from './deleteAccount.js';
 
 const server = await startTestServer();
@@ -56,6 +57,25 @@ describe('DELETE /account', () => {
     await client.delete('/account');
 
     expect(await otherClient.get(`/pages/${page.id}/image`)).toMatchObject({ status: 200 });
+  });
+
+  it('answers account_deleted to later requests of the deleting session', async () => {
+    const { client } = await server.createUser();
+    await client.delete('/account');
+
+    const response = await client.get('/account');
+
+    expect(response).toMatchObject({ status: 401, body: { code: 'account_deleted' } });
+  });
+
+  it("answers unauthorized to the user's other sessions", async () => {
+    const { client, user } = await server.createUser();
+    const { sessionToken } = await createSession(database, user.email, new Date());
+    await client.delete('/account').auth(sessionToken, { type: 'bearer' }).expect(204);
+
+    const response = await client.get('/account');
+
+    expect(response).toMatchObject({ status: 401, body: { code: 'unauthorized' } });
   });
 
   it('requires no entitlement', async () => {

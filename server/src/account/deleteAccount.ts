@@ -1,6 +1,12 @@
 import { eq } from 'drizzle-orm';
+import type { Session } from '../auth/sessions.js';
 import type { Database } from '../database/client.js';
-import { pendingBlobDeletions, signInRequests, users, type UserRow } from '../database/schema.js';
+import {
+  accountDeletions,
+  pendingBlobDeletions,
+  signInRequests,
+  users,
+} from '../database/schema.js';
 import type { Dependencies } from '../dependencies.js';
 import { ApiError } from '../http/errors.js';
 
@@ -8,7 +14,10 @@ import { ApiError } from '../http/errors.js';
  * Deletes the user's rows, then the blobs. The transaction records that blobs remain, so that
  * `finishAccountDeletions` removes them if this process ends in between.
  */
-export async function deleteAccount(dependencies: Dependencies, user: UserRow): Promise<void> {
+export async function deleteAccount(
+  dependencies: Dependencies,
+  { tokenHash, user }: Session,
+): Promise<void> {
   await dependencies.database.transaction(async (transaction) => {
     // Sign-in locks these two tables in the same order, which prevents a deadlock.
     await transaction.delete(signInRequests).where(eq(signInRequests.email, user.email));
@@ -16,6 +25,10 @@ export async function deleteAccount(dependencies: Dependencies, user: UserRow): 
     await transaction
       .insert(pendingBlobDeletions)
       .values({ userId: user.id })
+      .onConflictDoNothing();
+    await transaction
+      .insert(accountDeletions)
+      .values({ tokenHash, deletedAt: dependencies.getCurrentTime() })
       .onConflictDoNothing();
   });
   // The account no longer exists, so the request has succeeded; maintenance retries a failure.

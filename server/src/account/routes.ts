@@ -36,7 +36,7 @@ export const accountRoutes = [
     path: '/account',
     summary: 'Delete the user with every page, record and session',
     access: 'session',
-    handle: ({ session }, dependencies) => deleteAccount(dependencies, session.user),
+    handle: ({ session }, dependencies) => deleteAccount(dependencies, session),
   }),
 
   defineRoute({

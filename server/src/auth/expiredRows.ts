@@ -1,5 +1,5 @@
 import { lte } from 'drizzle-orm';
-import { rateLimits, sessions, signInRequests } from '../database/schema.js';
+import { accountDeletions, rateLimits, sessions, signInRequests } from '../database/schema.js';
 import type { Dependencies } from '../dependencies.js';
 import { getIdleCutoff } from './sessions.js';
 
@@ -9,7 +9,9 @@ export async function deleteExpiredAuthRows({
   getCurrentTime,
 }: Pick<Dependencies, 'database' | 'getCurrentTime'>): Promise<void> {
   const currentTime = getCurrentTime();
+  const idleCutoff = getIdleCutoff(currentTime);
   await database.delete(signInRequests).where(lte(signInRequests.expiresAt, currentTime));
-  await database.delete(sessions).where(lte(sessions.lastUsedAt, getIdleCutoff(currentTime)));
+  await database.delete(sessions).where(lte(sessions.lastUsedAt, idleCutoff));
+  await database.delete(accountDeletions).where(lte(accountDeletions.deletedAt, idleCutoff));
   await database.delete(rateLimits).where(lte(rateLimits.expire, currentTime.getTime()));
 }

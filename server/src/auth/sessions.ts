@@ -1,7 +1,7 @@
 import { and, eq, ne, sql } from 'drizzle-orm';
 import type { Database, Transaction } from '../database/client.js';
 import { cachePreparedQuery } from '../database/preparedQuery.js';
-import { sessions, users, type UserRow } from '../database/schema.js';
+import { accountDeletions, sessions, users, type UserRow } from '../database/schema.js';
 import type { Dependencies } from '../dependencies.js';
 import { HOUR_MS } from '../durations.js';
 import { ApiError } from '../http/errors.js';
@@ -65,6 +65,9 @@ export async function authenticateSession(
   const tokenHash = hashToken(sessionToken);
   const currentTime = getCurrentTime();
   const [row] = await getSessionQuery(database).execute({ tokenHash });
+  if (!row && (await hasDeletedAccount(database, tokenHash))) {
+    throw new ApiError('account_deleted', 'This session deleted its account');
+  }
   if (!row || row.lastUsedAt <= getIdleCutoff(currentTime)) {
     throw new ApiError('unauthorized', 'The session has ended');
   }
@@ -75,6 +78,10 @@ export async function authenticateSession(
       .where(eq(sessions.tokenHash, tokenHash));
   }
   return { tokenHash, user: row.user };
+}
+
+async function hasDeletedAccount(database: Database, tokenHash: string): Promise<boolean> {
+  return (await database.$count(accountDeletions, eq(accountDeletions.tokenHash, tokenHash))) > 0;
 }
 
 export async function endSession(database: Database, { tokenHash }: Session): Promise<void> {

@@ -120,6 +120,12 @@ export const pendingBlobDeletions = pgTable('pending_blob_deletions', {
   userId: uuid().primaryKey(),
 });
 
+/** Sessions that deleted their account, so that a phone that missed the response can learn of it. */
+export const accountDeletions = pgTable('account_deletions', {
+  tokenHash: text().primaryKey(),
+  deletedAt: timestamp({ withTimezone: true }).notNull(),
+});
+
 /** The columns and their order are those that rate-limiter-flexible requires. */
 export const rateLimits = pgTable('rate_limits', {
   key: varchar({ length: 255 }).primaryKey(),

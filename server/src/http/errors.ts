@@ -3,6 +3,7 @@ import { z } from 'zod';
 /** For relay routes, 502, 503 and 504 mean that a retry can help, and 422 that it cannot. */
 export const STATUS_BY_ERROR_CODE = {
   invalid_request: 400,
+  account_deleted: 401,
   unauthorized: 401,
   entitlement_required: 402,
   not_found: 404,

@@ -44,7 +44,7 @@ function listErrorCodes(route: Route): ErrorCode[] {
   if (route.params || route.query || route.body) codes.push('invalid_request');
   if (route.body) codes.push('body_too_large');
   if (route.body === bytesSchema) codes.push('unsupported_media_type');
-  if (route.access !== 'public') codes.push('unauthorized');
+  if (route.access !== 'public') codes.push('unauthorized', 'account_deleted');
   if (route.access === 'entitlement') codes.push('entitlement_required');
   if (route.isRelay) codes.push('server_busy');
   return codes;
