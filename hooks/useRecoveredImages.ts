@@ -1,16 +1,16 @@
 import { useEffect, useEffectEvent } from 'react';
 import type { PickedFile } from '@/services/imports/filePicker';
-import { restorePhotos } from '@/services/imports/photoBackups';
+import { listPhotoBackups, restorePhotos } from '@/services/imports/photoBackups';
+import type { DateChoice } from '@/services/imports/saveDraft';
 import { deleteSourceFiles } from '@/services/imports/sourceFile';
-import type { IsoDate } from '@/utils/dates';
 import { useJournal } from './useJournal';
 
 /**
- * Calls `onRecovered` with the camera photos that were never saved, and the photos that the user
- * picked while Android had destroyed the app's activity. `entryDate` is that of the camera photos.
+ * Calls `onRecovered` if there are camera photos that were never saved, or photos that the user
+ * picked while Android had destroyed the app's activity. `dateChoice` is that of the camera photos.
  */
 export function useRecoveredImages(
-  onRecovered: (files: PickedFile[], entryDate: IsoDate | undefined) => void,
+  onRecovered: (getFiles: () => Promise<PickedFile[]>, dateChoice: DateChoice | undefined) => void,
 ): void {
   const journal = useJournal();
   const handleRecovery = useEffectEvent(onRecovered);
@@ -19,11 +19,20 @@ export function useRecoveredImages(
     const { dependencies } = journal;
     let isMounted = true;
 
+    async function deleteIfUnmounted(files: PickedFile[]): Promise<PickedFile[]> {
+      if (isMounted) return files;
+      await deleteSourceFiles(dependencies, files);
+      return [];
+    }
+
     async function recoverImages(): Promise<void> {
-      const photos = await restorePhotos(journal);
-      const files = [...photos, ...(await dependencies.filePicker.recoverImages())];
-      if (!isMounted) await deleteSourceFiles(dependencies, files);
-      else if (files.length > 0) handleRecovery(files, photos[0]?.entryDate);
+      const [firstBackup] = await listPhotoBackups(journal);
+      const pickedFiles = await deleteIfUnmounted(await dependencies.filePicker.recoverImages());
+      if (!isMounted || (!firstBackup && pickedFiles.length === 0)) return;
+      handleRecovery(
+        async () => deleteIfUnmounted([...(await restorePhotos(journal)), ...pickedFiles]),
+        firstBackup?.dateChoice,
+      );
     }
 
     recoverImages().catch(dependencies.crashReporter.reportError);

@@ -10,7 +10,7 @@ import { useRecoveredImages } from '@/hooks/useRecoveredImages';
 import { useToday } from '@/hooks/useToday';
 import { translate } from '@/locales';
 import type { PickedFile } from '@/services/imports/filePicker';
-import { backUpPhoto } from '@/services/imports/photoBackups';
+import { backUpPhoto, setBackupDateChoice } from '@/services/imports/photoBackups';
 import type { DateChoice } from '@/services/imports/saveDraft';
 import { trackSystemDialog } from '@/services/lock/systemDialogs';
 import { isEntryDate, type IsoDate } from '@/utils/dates';
@@ -27,7 +27,7 @@ import { SavingScreen } from './SavingScreen';
 /** Add Page, the camera and Review are steps of one route, so one guard covers every way out. */
 export function CaptureFlow(): ReactNode {
   const journal = useJournal();
-  const { filePicker } = journal.dependencies;
+  const { crashReporter, filePicker } = journal.dependencies;
   const initialDate = useInitialDate();
   const { batch, drafts, progress } = useDraftBatch();
   const [, requestCameraPermission] = useCameraPermissions({ get: false });
@@ -46,9 +46,9 @@ export function CaptureFlow(): ReactNode {
   const isFinished = isSaved && saving.data?.rejections.length === 0;
 
   useDeferredPaywall();
-  useRecoveredImages((files, entryDate) => {
-    if (entryDate) setDateChoice({ entryDate, usesWrittenDates: false });
-    openFiles(async () => files);
+  useRecoveredImages((getFiles, storedDateChoice) => {
+    if (storedDateChoice) setDateChoice(storedDateChoice);
+    openFiles(getFiles);
   });
   useEffect(() => {
     if (isFinished) navigateToSavedPages(dateChoice, initialDate);
@@ -71,8 +71,13 @@ export function CaptureFlow(): ReactNode {
   function capturePhoto(takePhoto: () => Promise<string | undefined>): void {
     openFiles(async () => {
       const uri = await takePhoto();
-      return uri ? [await backUpPhoto(journal, uri, dateChoice.entryDate)] : [];
+      return uri ? [await backUpPhoto(journal, uri, dateChoice)] : [];
     });
+  }
+
+  function changeDate(nextChoice: DateChoice): void {
+    setDateChoice(nextChoice);
+    setBackupDateChoice(journal, nextChoice).catch(crashReporter.reportError);
   }
 
   function closeRejections(): void {
@@ -112,7 +117,7 @@ export function CaptureFlow(): ReactNode {
         drafts={drafts}
         progress={progress}
         dateChoice={dateChoice}
-        onChangeDate={setDateChoice}
+        onChangeDate={changeDate}
         onSave={saving.mutate}
       />
     );

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/constants/theme';
 import { useMirrorHaptic } from '@/hooks/useMirrorHaptic';
+import { useOpenAddPage } from '@/hooks/useOpenAddPage';
 import { translate } from '@/locales';
 import type { DayState } from '@/services/reflections/dayState';
 import type { HomeView } from '@/services/reflections/dayViews';
@@ -20,6 +21,7 @@ export function HomeContent({ view }: { view: HomeView }): ReactNode {
   const { today, sources } = view;
   const hasSource = sources.some(({ status }) => status !== 'disconnected');
   const rejectedSources = sources.filter(({ status }) => status === 'error');
+  const openAddPage = useOpenAddPage();
   useMirrorHaptic(today);
   return (
     <FadeInView style={styles.content}>
@@ -40,7 +42,7 @@ export function HomeContent({ view }: { view: HomeView }): ReactNode {
           title={translate('home.unsavedPhotos.title', { count: view.unsavedPhotoCount })}
           subtitle={translate('home.unsavedPhotos.message')}
           subtitleColor="accent"
-          onPress={() => router.push('/add')}
+          onPress={openAddPage}
         />
       )}
       <TodayCard today={today} />

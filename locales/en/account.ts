@@ -50,7 +50,7 @@ export const account = {
       '',
       '- `days`: a folder for each day, with its pictures, its text and its mirror',
       '- `weeks` and `months`: your reports',
-      '- `undated` and `waiting-pdfs`: anything that was still waiting to be read or dated',
+      '- `undated`, `waiting-pdfs` and `waiting-photos`: anything that was still waiting to be added, read or dated',
       '- `journal.json`: all text and figures, for other apps',
     ].join('\n'),
     omissions: 'Missing from this export',

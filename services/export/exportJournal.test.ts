@@ -5,6 +5,7 @@ import { createPhone, createSecondPhone, TODAY } from '@/test/phones';
 import { readZipFiles } from '@/test/readZip';
 import { pages, records } from '../database/schema';
 import { enqueuePdf } from '../imports/pdfQueue';
+import { backUpPhoto } from '../imports/photoBackups';
 import { getPageRow } from '../pages/pageRows';
 import { decryptTranscript, encryptTranscript } from '../pages/transcript';
 import { enqueuePull } from '../sync/pull';
@@ -117,6 +118,16 @@ describe('the content of an export', () => {
     const { readText } = await runExport(phone);
 
     expect(readText(`waiting-pdfs/1_${TODAY}_März_a.pdf`)).toBe('%PDF-1.7');
+  });
+
+  it('has a camera photo that is not added yet', async () => {
+    const phone = await createPhone();
+    const uri = await phone.dependencies.temporaryFiles.createFile('1.jpg', Buffer.from('JFIF'));
+    await backUpPhoto(phone.journal, uri, { entryDate: TODAY, usesWrittenDates: false });
+
+    const { readText } = await runExport(phone);
+
+    expect(readText(`waiting-photos/1_${TODAY}.jpg`)).toBe('JFIF');
   });
 
   it('has a page that is blocked', async () => {

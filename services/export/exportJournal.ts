@@ -2,7 +2,7 @@ import { listJobs } from '../jobs/jobQueue';
 import type { Journal } from '../journal/types';
 import { writeArchives } from './archives';
 import { listPagesByDate } from './exportedPages';
-import { stageImages, stageQueuedPdfs } from './stageOriginals';
+import { stageImages, stageQueuedPdfs, stageUnsavedPhotos } from './stageOriginals';
 import { stageTexts } from './stageTexts';
 import { StagingArea } from './stagingArea';
 import type { ExportContext, ExportProgress, ExportResult } from './types';
@@ -55,6 +55,7 @@ async function runExport(context: ExportContext, maxArchiveBytes: number): Promi
 
   // PDFs come first, so one that is split during the export is included as a file or as pages.
   await stageQueuedPdfs(context);
+  await stageUnsavedPhotos(context);
   const pagesByDate = await listPagesByDate(journal);
   const pages = [...pagesByDate.values()].flat();
   await stageImages(context, pages);

@@ -1,5 +1,6 @@
 import { AppError, getErrorCode } from '../errors';
 import { readPdfContent, readPdfMetadata } from '../imports/pdfQueue';
+import { listPhotoBackups, readPhotoBackup } from '../imports/photoBackups';
 import { listJobs } from '../jobs/jobQueue';
 import { loadPageImage } from '../pages/pageImages';
 import { escapeFileName } from './escapeText';
@@ -37,6 +38,14 @@ export async function stageQueuedPdfs(context: ExportContext): Promise<void> {
     const nameParts = [index + 1, metadata?.entryDate, metadata?.name?.replace(/\.pdf$/i, '')];
     const path = `waiting-pdfs/${escapeFileName(nameParts.filter(Boolean).join('_'))}.pdf`;
     await stageOriginal(context, path, () => readPdfContent(journal, targetId));
+  }
+}
+
+export async function stageUnsavedPhotos(context: ExportContext): Promise<void> {
+  const { journal } = context;
+  for (const [index, { id, dateChoice }] of (await listPhotoBackups(journal)).entries()) {
+    const path = `waiting-photos/${index + 1}_${dateChoice.entryDate}.jpg`;
+    await stageOriginal(context, path, () => readPhotoBackup(journal, id));
   }
 }
 

@@ -2,21 +2,21 @@
 // backup is an encrypted file and an entry in one local value.
 import { v4 as generateUuid } from 'uuid';
 import { z } from 'zod';
-import type { IsoDate } from '@/utils/dates';
 import { decryptFile, encryptFile } from '../crypto/envelope';
 import { readLocalValue, writeLocalValue } from '../database/localValues';
+import { AppError, getErrorCode } from '../errors';
 import type { Journal, Store } from '../journal/types';
 import type { PickedFile } from './filePicker';
+import type { DateChoice } from './saveDraft';
+import { deleteSourceFiles } from './sourceFile';
 
-const backupSchema = z.object({ id: z.string(), entryDate: z.string() });
+const backupSchema = z.object({
+  id: z.string(),
+  dateChoice: z.object({ entryDate: z.string(), usesWrittenDates: z.boolean() }),
+});
 const PHOTO_BACKUPS = { key: 'photoBackups', schema: z.array(backupSchema) };
 
 type PhotoBackup = z.output<typeof backupSchema>;
-
-interface RestoredPhoto extends PickedFile {
-  /** The date that was selected when the photo was taken. */
-  entryDate: IsoDate;
-}
 
 function getBackupPath({ keys }: Store, backupId: string): string {
   return `${keys.userId}/${backupId}.photo`;
@@ -31,7 +31,7 @@ export async function listPhotoBackups(store: Store): Promise<PhotoBackup[]> {
 export async function backUpPhoto(
   journal: Journal,
   uri: string,
-  entryDate: IsoDate,
+  dateChoice: DateChoice,
 ): Promise<PickedFile> {
   const { fileStore, imageCipher, temporaryFiles } = journal.dependencies;
   const id = generateUuid();
@@ -39,7 +39,7 @@ export async function backUpPhoto(
     const photo = await temporaryFiles.readFile(uri);
     const envelope = await encryptFile(imageCipher, journal.keys, { kind: 'photo', id }, photo);
     await fileStore.writeFile(getBackupPath(journal, id), envelope);
-    await updateBackupList(journal, (backups) => [...backups, { id, entryDate }]);
+    await updateBackupList(journal, (backups) => [...backups, { id, dateChoice }]);
     return { uri, name: null, backupId: id };
   } catch (error) {
     await temporaryFiles.deleteFile(uri);
@@ -48,17 +48,31 @@ export async function backUpPhoto(
   }
 }
 
-/** Decrypts each backup to a temporary file. The backups remain. */
-export async function restorePhotos(journal: Journal): Promise<RestoredPhoto[]> {
-  const { fileStore, imageCipher, temporaryFiles } = journal.dependencies;
-  const photos: RestoredPhoto[] = [];
-  for (const { id, entryDate } of await listPhotoBackups(journal)) {
-    const envelope = await fileStore.readFile(getBackupPath(journal, id));
-    if (envelope) {
-      const photo = await decryptFile(imageCipher, journal.keys, { kind: 'photo', id }, envelope);
-      const uri = await temporaryFiles.createFile(`${generateUuid()}.jpg`, photo);
-      photos.push({ uri, name: null, backupId: id, entryDate });
-    } else {
+export function setBackupDateChoice(journal: Journal, dateChoice: DateChoice): Promise<void> {
+  return updateBackupList(journal, (backups) => backups.map(({ id }) => ({ id, dateChoice })));
+}
+
+export async function readPhotoBackup(journal: Journal, id: string): Promise<Uint8Array> {
+  const { fileStore, imageCipher } = journal.dependencies;
+  const envelope = await fileStore.readFile(getBackupPath(journal, id));
+  if (!envelope) throw new AppError('unreadable_record', `Photo backup ${id} has no file`);
+  return decryptFile(imageCipher, journal.keys, { kind: 'photo', id }, envelope);
+}
+
+/** Decrypts each backup to a temporary file. The backups remain, unless they are unreadable. */
+export async function restorePhotos(journal: Journal): Promise<PickedFile[]> {
+  const { dependencies } = journal;
+  const photos: PickedFile[] = [];
+  for (const { id } of await listPhotoBackups(journal)) {
+    try {
+      const photo = await readPhotoBackup(journal, id);
+      const uri = await dependencies.temporaryFiles.createFile(`${generateUuid()}.jpg`, photo);
+      photos.push({ uri, name: null, backupId: id });
+    } catch (error) {
+      if (getErrorCode(error) !== 'unreadable_record') {
+        await deleteSourceFiles(dependencies, photos);
+        throw error;
+      }
       await deletePhotoBackup(journal, id);
     }
   }
