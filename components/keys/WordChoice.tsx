@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radii, spacing } from '@/constants/theme';
-import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { translate } from '@/locales';
 import type { WordQuestion } from '@/services/auth/phraseChallenge';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+
+/** The window width at which three eight-letter words fit in a row, at the default font size. */
+const MIN_THREE_COLUMN_WIDTH = 320;
 
 interface Props {
   question: WordQuestion;
@@ -16,7 +18,8 @@ interface Props {
 
 export function WordChoice({ question, selectedWord, isWrong, onSelect }: Props): ReactNode {
   const label = translate('keys.setup.wordNumber', { number: question.wordIndex + 1 });
-  const flexBasis = useHasLargeText() ? '45%' : '30%';
+  const { width, fontScale } = useWindowDimensions();
+  const flexBasis = width / fontScale < MIN_THREE_COLUMN_WIDTH ? '45%' : '30%';
   const selectedStyle = isWrong ? styles.wrong : styles.selected;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
@@ -38,8 +41,6 @@ export function WordChoice({ question, selectedWord, isWrong, onSelect }: Props)
                 color={isSelected ? 'background' : 'textPrimary'}
                 isStrong={isSelected}
                 isCentered
-                numberOfLines={1}
-                adjustsFontSizeToFit
               >
                 {word}
               </Text>

@@ -43,7 +43,6 @@ export function NumberGrid({
                 color={isSelected ? 'background' : 'textPrimary'}
                 isStrong={isSelected}
                 numberOfLines={1}
-                adjustsFontSizeToFit
                 maxFontSizeMultiplier={LARGE_FONT_SCALE}
               >
                 {formatValue(value)}

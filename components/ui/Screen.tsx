@@ -88,6 +88,7 @@ export function Screen({
           )}
           <ScrollView
             alwaysBounceVertical={false}
+            scrollsToTop={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.footerContent, { paddingBottom: bottomPadding }]}
           >
