@@ -45,12 +45,12 @@ export async function startDevServer(settings: NodeJS.ProcessEnv): Promise<DevSe
   const origin = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
   app.use(cors({ origin, exposedHeaders: ['Retry-After', 'Date'], maxAge: 600 }));
   // The server is open to the local network, and each of these routes gives access to any account.
-  app.use(
-    ['/dev/inbox', '/dev/mails', '/dev/sessions'],
-    requireTrustedClient(settings.PHONE_ADDRESS),
-  );
+  const accessGuard = express
+    .Router()
+    .use(['/inbox', '/mails', '/sessions'], requireTrustedClient(settings.PHONE_ADDRESS));
   app.use(
     '/dev',
+    accessGuard,
     express.json({ limit: '30mb' }),
     createAccountsRouter(dependencies),
     createMailRouter(standIns.inbox),
