@@ -19,7 +19,7 @@ describe('isHardToRead', () => {
     ['5 of 10 Japanese characters', japanese, ['きょう', 'カワ'], true],
     ['1 illegible word of 2', 'Dear ?', ['?'], true],
     ['an empty text', '', [], false],
-  ])('judges %s', (_name, text, uncertainWords, expected) => {
+  ])('classifies %s', (_name, text, uncertainWords, expected) => {
     expect(isHardToRead(text, findSpans(text, ...uncertainWords))).toBe(expected);
   });
 });

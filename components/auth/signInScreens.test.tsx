@@ -121,13 +121,20 @@ describe('Key Setup', () => {
   });
 
   it('keeps the words out of the app switcher', async () => {
-    preventScreenCaptureAsync.mockClear();
     await renderApp(await createKeySetupPhone());
     const [word] = await screen.findAllByTestId('phrase-word');
 
     await changeAppState('inactive');
 
     expect(word).not.toBeVisible();
+  });
+
+  it('prevents screenshots of the words', async () => {
+    preventScreenCaptureAsync.mockClear();
+
+    await renderApp(await createKeySetupPhone());
+    await screen.findAllByTestId('phrase-word');
+
     expect(preventScreenCaptureAsync).toHaveBeenCalled();
   });
 });
@@ -192,6 +199,7 @@ describe('the journal of a deleted account', () => {
     await pressButton('Erase journal');
 
     expect(await screen.findByText('Write these words by hand')).toBeOnTheScreen();
+    expect(phone.dependencies.databases.databasesByName.size).toBe(0);
   });
 });
 

@@ -7,7 +7,7 @@ import { navigateBack } from '../ui/navigateBack';
 
 interface Props {
   hasChanges: boolean;
-  /** Closes the screen without a question. */
+  /** Closes the screen without confirmation. */
   isFinished: boolean;
 }
 

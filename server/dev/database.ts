@@ -18,7 +18,7 @@ export function generateTemporaryDatabaseUrl(): string {
 /** Creates the database if it does not exist, and applies the migrations. */
 export async function prepareDatabase(databaseUrl: string): Promise<void> {
   const name = getDatabaseName(databaseUrl);
-  await useMaintenanceClient(databaseUrl, async (client) => {
+  await runWithMaintenanceClient(databaseUrl, async (client) => {
     const { rowCount } = await client.query('select from pg_database where datname = $1', [name]);
     if (rowCount === 0) await client.query(`create database ${pg.escapeIdentifier(name)}`);
   });
@@ -27,12 +27,12 @@ export async function prepareDatabase(databaseUrl: string): Promise<void> {
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {
   const identifier = pg.escapeIdentifier(getDatabaseName(databaseUrl));
-  await useMaintenanceClient(databaseUrl, async (client) => {
+  await runWithMaintenanceClient(databaseUrl, async (client) => {
     await client.query(`drop database if exists ${identifier} with (force)`);
   });
 }
 
-export async function useMaintenanceClient(
+export async function runWithMaintenanceClient(
   databaseUrl: string,
   runQueries: (client: pg.Client) => Promise<void>,
 ): Promise<void> {

@@ -12,32 +12,33 @@ export async function startTabletTestServer() {
   /** Returns a new user's client for the routes of one tablet, with the fake's account. */
   async function createSource(kind) {
     const { client } = await server.createUser();
-    const post = (action, body) => client.post(`/sources/${kind}/${action}`).send(body);
-    return { client, post, account: server.standIns.tablets.accounts[kind] };
+    const postAction = (action, body) => client.post(`/sources/${kind}/${action}`).send(body);
+    return { client, postAction, account: server.standIns.tablets.accounts[kind] };
   }
 
   /** Connects, and picks "Journal" unless a request names other notebooks. */
   async function connectSource(kind) {
     const source = await createSource(kind);
     const login = TEST_LOGINS[kind];
-    const { body } = await source.post('connect', {
+    const { body } = await source.postAction('connect', {
       ...login,
       step: kind === 'remarkable' ? 'pair' : 'login',
     });
     const { credentials } = body.challenge
-      ? (await source.post('connect', { ...login, ...body, step: 'verify' })).body
+      ? (await source.postAction('connect', { ...login, ...body, step: 'verify' })).body
       : body;
-    const { body: listing } = await source.post('notebooks', { credentials }).expect(200);
+    const { body: listing } = await source.postAction('notebooks', { credentials }).expect(200);
     const [journalId, workId] = listing.notebooks.map(({ id }) => id);
     const defaults = {
       credentials: listing.renewedCredentials ?? credentials,
       notebookIds: [journalId],
     };
-    const post = (action, overrides = {}) => source.post(action, { ...defaults, ...overrides });
+    const postAction = (action, overrides = {}) =>
+      source.postAction(action, { ...defaults, ...overrides });
 
     /** Returns the body of each response, until one has no more. */
     async function postUntilDone(action, overrides = {}) {
-      const { body } = await post(action, overrides).expect(200);
+      const { body } = await postAction(action, overrides).expect(200);
       const rest = body.hasMore
         ? await postUntilDone(action, { ...overrides, cursor: body.cursor })
         : [];
@@ -52,7 +53,7 @@ export async function startTabletTestServer() {
     const writePage = (body) =>
       source.client.post(`/dev/tablets/${kind}/pages`).send(body).expect(204);
     source.account.requestPaths = [];
-    return { ...source, journalId, workId, post, postUntilDone, syncPages, writePage };
+    return { ...source, journalId, workId, postAction, postUntilDone, syncPages, writePage };
   }
 
   return { ...server, createSource, connectSource };

@@ -187,7 +187,7 @@ describe('the journal of an account that another phone deleted', () => {
     expect(phone.dependencies.fileStore.files.size).toBe(0);
   });
 
-  it('is erased without a question when its key is missing', async () => {
+  it('is erased without confirmation when its key is missing', async () => {
     const phone = await createOrphanedPhone();
     const { userId } = getState(phone).journal.keys;
     phone.dependencies.secretStore.items.delete(`contentKey.${userId}`);

@@ -30,9 +30,9 @@ describe('openSignInLink', () => {
   it('signs in after a mail scanner has loaded the link', async () => {
     const phone = await createSignedOutPhone();
     const mail = await requestMail(phone);
-    const { pathname, hash } = new URL(findLink(mail));
+    const { pathname, search } = new URL(findLink(mail));
     for (const method of ['HEAD', 'GET'])
-      await fetch(phone.dependencies.apiUrl + pathname + hash, { method });
+      await fetch(phone.dependencies.apiUrl + pathname + search, { method });
 
     expect(await openSignInLink(phone.session, mail.token)).toEqual({ status: 'signedIn' });
   });

@@ -47,7 +47,7 @@ describe('requestSignInLink', () => {
     expect(getState(phone).account.user.id).toBe(firstPhone.journal.keys.userId);
   });
 
-  it('signs in without a question when the keyboard has curled an apostrophe', async () => {
+  it('signs in without confirmation when the keyboard has curled an apostrophe', async () => {
     const phone = await createSignedOutPhone();
     await requestSignInLink(phone.session, `o’${phone.email}`);
     const [mail] = await phone.devApi.listMails(`o'${phone.email}`);

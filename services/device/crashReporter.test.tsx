@@ -51,7 +51,7 @@ it('does not start Sentry without a DSN', () => {
   expect(Sentry.getClient()).toBeUndefined();
 });
 
-it('sends the type and stack of an error, and only the allowed fields', async () => {
+it('sends only the allowed fields of an error', async () => {
   createCrashReporter(dsn).reportError(catchError(JOURNAL_WORD));
 
   const event = JSON.parse((await readEnvelope()).split('\n').at(-1));

@@ -246,7 +246,7 @@ describe('job retries', () => {
     expect(await findJob(runner.journal, 'recognizePage', 'a')).toMatchObject({ runAt: null });
   });
 
-  it('uses an attempt for a timeout', async () => {
+  it('uses an attempt for a network error while online', async () => {
     const runner = await createRunner();
     runner.run.mockRejectedValue(NETWORK_ERROR);
 

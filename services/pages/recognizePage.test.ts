@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { countRequests } from '@/test/interceptors';
 import { addProcessedPage, readTranscript } from '@/test/pages';
 import { createPhone, TODAY } from '@/test/phones';
 import { getDayPeriod } from '../reflections/periods';
@@ -7,8 +8,7 @@ import { readPage } from './pageViews';
 
 const RETRY_DELAY_MINUTES = [1, 5, 30];
 
-const countRecognitionRequests = ({ network }) =>
-  network.requestLog.filter((request) => request === 'POST /process').length;
+const countRecognitionRequests = (phone) => countRequests(phone, /^POST \/process$/);
 
 describe('recognition', () => {
   it.each(['👩‍👧 🌧️', 'Cafe\u0301 e\u0301te\u0301'])(

@@ -30,7 +30,7 @@ describe('readHomeView', () => {
   it.each([
     ['a source record of a newer format', {}, 'unreadable'],
     ['the tombstone of a source', null, 'disconnected'],
-  ])('has the source status for %s', async (_, value, expected) => {
+  ])('derives the source status from %s', async (_, value, expected) => {
     const { journal, network } = await createPhone();
     network.setIsOnline(false);
 

@@ -89,11 +89,11 @@ describe.each(TABLET_KINDS)('a %s page', (kind) => {
     const phones = [phone, await createRestoredPhone(phone)];
     await tablet.addPage(OTHER_TEXT, new Date(2027, 0, 5, 12));
 
-    await Promise.all(phones.map((each) => each.synchronize()));
-    for (const each of phones) await each.synchronize();
+    await Promise.all(phones.map((syncingPhone) => syncingPhone.synchronize()));
+    for (const syncingPhone of phones) await syncingPhone.synchronize();
 
-    for (const each of phones) {
-      expect(await listTexts(each)).toEqual([FIRST_TEXT, OTHER_TEXT]);
+    for (const syncingPhone of phones) {
+      expect(await listTexts(syncingPhone)).toEqual([FIRST_TEXT, OTHER_TEXT]);
       expect(await listPendingPages(each.journal)).toEqual([]);
     }
   });

@@ -9,6 +9,7 @@ import {
   UPLOAD_PATTERN,
 } from '@/test/interceptors';
 import { KillSwitch } from '@/test/KillSwitch';
+import { readTranscript } from '@/test/pages';
 import { createPhone, createSecondPhone, TODAY } from '@/test/phones';
 import { addProcessedSmallPage, addSmallPage } from '@/test/smallPages';
 import { editTranscript, resolveConflict } from '../pages/editTranscript';
@@ -18,7 +19,6 @@ import { findRecordRow, readRecord, writeRecord } from '../records/records';
 import { getDayPeriod } from '../reflections/periods';
 import { readReflection } from '../reflections/reflectionRecords';
 
-const readTranscript = async (phone, pageId) => (await readPage(phone.journal, pageId)).transcript;
 const readMirror = (phone) => readReflection(phone.journal, getDayPeriod(TODAY));
 const listPageIds = async (phone) =>
   (await listPagesOfDate(phone.journal, TODAY)).map(({ id }) => id);

@@ -27,7 +27,7 @@ export function renderPageFile(
   return renderer.renderSupernotePage({ layers, isLandscape: false });
 }
 
-/** Generates each text's file on first use, and teaches the stand-in model its rendering. */
+/** Generates each text's file on first use, and registers its image with the stand-in model. */
 export function createPageEncoder(kind: TabletKind, knownPages: KnownPages): PageEncoder {
   const filesByText = new Map<string, Promise<Buffer>>();
 

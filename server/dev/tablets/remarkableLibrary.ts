@@ -45,7 +45,7 @@ export function createRemarkableLibrary(
 
   async function storeNotebook(notebook: FakeNotebook): Promise<string> {
     const { id, name, pages } = notebook;
-    const lines = [storeFile(`${id}.content`, JSON.stringify(describeContent(notebook)))];
+    const lines = [storeFile(`${id}.content`, JSON.stringify(createContentFile(notebook)))];
     for (const page of pages.filter(({ content }) => content !== '')) {
       lines.push(storeFile(`${id}/${page.id}.rm`, await encodePage(page), name));
     }
@@ -71,7 +71,7 @@ export function createRemarkableLibrary(
   };
 }
 
-function describeContent({ pages }: FakeNotebook): object {
+function createContentFile({ pages }: FakeNotebook): object {
   const pageEntries = pages.map(({ id, modifiedAt, isDeleted }, index) => ({
     id,
     idx: { value: String(index).padStart(6, '0') },

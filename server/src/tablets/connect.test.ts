@@ -7,10 +7,11 @@ const server = await startTabletTestServer();
 const { email, password, code } = TEST_LOGINS.supernote;
 
 async function startLogin(behavior = {}) {
-  const { post, account } = await server.createSource('supernote');
+  const { postAction, account } = await server.createSource('supernote');
   account.behavior = behavior;
-  const { body } = await post('connect', { step: 'login', email: ` ${email} `, password });
-  const submitStep = (step, fields = {}) => post('connect', { ...body, step, code, ...fields });
+  const { body } = await postAction('connect', { step: 'login', email: ` ${email} `, password });
+  const submitStep = (step, fields = {}) =>
+    postAction('connect', { ...body, step, code, ...fields });
   return { account, result: body, submitStep };
 }
 
@@ -25,25 +26,28 @@ describe('POST /sources/{kind}/connect', () => {
     ['supernote', { step: 'pair', code }, 400, 'invalid_request'],
     ['kindle', { step: 'pair', code }, 400, 'invalid_request'],
   ])('answers %s %j with %i %s', async (kind, request, status, errorCode) => {
-    const { post } = await server.createSource(kind);
+    const { postAction } = await server.createSource(kind);
 
-    expect(await post('connect', request)).toMatchObject({ status, body: { code: errorCode } });
+    expect(await postAction('connect', request)).toMatchObject({
+      status,
+      body: { code: errorCode },
+    });
   });
 
   it('accepts a pairing code with capitals and spaces', async () => {
-    const { post } = await server.createSource('remarkable');
+    const { postAction } = await server.createSource('remarkable');
 
-    const { body } = await post('connect', { step: 'pair', code: ' Long hand ' });
+    const { body } = await postAction('connect', { step: 'pair', code: ' Long hand ' });
 
     expect(body.status).toBe('connected');
   });
 
   it('refuses the 21st attempt in an hour', async () => {
-    const { post } = await server.createSource('remarkable');
+    const { postAction } = await server.createSource('remarkable');
     for (let index = 0; index < 20; index += 1)
-      await post('connect', { step: 'pair', code }).expect(422);
+      await postAction('connect', { step: 'pair', code }).expect(422);
 
-    expect((await post('connect', { step: 'pair', code })).status).toBe(429);
+    expect((await postAction('connect', { step: 'pair', code })).status).toBe(429);
   });
 });
 

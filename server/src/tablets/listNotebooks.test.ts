@@ -15,9 +15,9 @@ function addNotebooks(account, notebookCount, directoryCount) {
 
 describe.each(TABLET_KINDS)('POST /sources/%s/notebooks', (kind) => {
   it('lists notebooks with their directories, and downloads no ink', async () => {
-    const { post, account } = await server.connectSource(kind);
+    const { postAction, account } = await server.connectSource(kind);
 
-    const { body } = await post('notebooks');
+    const { body } = await postAction('notebooks');
 
     expect(body.notebooks).toMatchObject([
       { name: 'Journal', directoryPath: ['Notebooks'] },
@@ -27,10 +27,10 @@ describe.each(TABLET_KINDS)('POST /sources/%s/notebooks', (kind) => {
   });
 
   it('omits a notebook in the trash', async () => {
-    const { post, account } = await server.connectSource(kind);
+    const { postAction, account } = await server.connectSource(kind);
     account.notebooks[1].isTrashed = true;
 
-    expect((await post('notebooks')).body.notebooks).toMatchObject([{ name: 'Journal' }]);
+    expect((await postAction('notebooks')).body.notebooks).toMatchObject([{ name: 'Journal' }]);
   });
 
   it('lists a directory of more than 100 notebooks', async () => {
@@ -41,11 +41,11 @@ describe.each(TABLET_KINDS)('POST /sources/%s/notebooks', (kind) => {
   });
 
   it('keeps its progress when a rate limit interrupts it', async () => {
-    const { post, postUntilDone, account } = await server.connectSource(kind);
+    const { postAction, postUntilDone, account } = await server.connectSource(kind);
     addNotebooks(account, 40, 40);
     account.behavior = { status: 429, retryAfterSeconds: 7, successCount: 12 };
 
-    const { body } = await post('notebooks');
+    const { body } = await postAction('notebooks');
     account.behavior = {};
     const batches = await postUntilDone('notebooks', { cursor: body.cursor });
 
@@ -54,48 +54,48 @@ describe.each(TABLET_KINDS)('POST /sources/%s/notebooks', (kind) => {
   });
 
   it('reports an outage that begins during a batch', async () => {
-    const { post, account } = await server.connectSource(kind);
+    const { postAction, account } = await server.connectSource(kind);
     account.behavior = { status: 503, successCount: 2 };
 
-    expect((await post('notebooks')).body.code).toBe('source_unavailable');
+    expect((await postAction('notebooks')).body.code).toBe('source_unavailable');
   });
 });
 
 describe('the reMarkable client', () => {
   it('reads index schema 3', async () => {
-    const { post, account } = await server.connectSource('remarkable');
+    const { postAction, account } = await server.connectSource('remarkable');
     account.behavior = { schemaVersion: 3 };
 
-    expect((await post('notebooks')).body.notebooks).toHaveLength(2);
+    expect((await postAction('notebooks')).body.notebooks).toHaveLength(2);
   });
 
   it('reads only the changed document when given a finished cursor', async () => {
-    const { post, account } = await server.connectSource('remarkable');
-    const { cursor } = (await post('notebooks')).body;
+    const { postAction, account } = await server.connectSource('remarkable');
+    const { cursor } = (await postAction('notebooks')).body;
     account.notebooks[1].name = 'Office';
     account.requestPaths = [];
 
-    const { body } = await post('notebooks', { cursor });
+    const { body } = await postAction('notebooks', { cursor });
 
     expect(body.notebooks).toMatchObject([{ name: 'Journal' }, { name: 'Office' }]);
     expect(account.requestPaths).toHaveLength(4);
   });
 
   it('renews a refused user token, and returns credentials that need no renewal', async () => {
-    const { post, client } = await server.connectSource('remarkable');
+    const { postAction, client } = await server.connectSource('remarkable');
     await client.post('/dev/tablets/remarkable/expire-session');
 
-    const credentials = (await post('notebooks')).body.renewedCredentials;
+    const credentials = (await postAction('notebooks')).body.renewedCredentials;
 
-    expect((await post('notebooks', { credentials })).body.renewedCredentials).toBeNull();
+    expect((await postAction('notebooks', { credentials })).body.renewedCredentials).toBeNull();
   });
 
   it('renews a user token past its exp claim without trying it', async () => {
-    const { post, account } = await server.connectSource('remarkable');
+    const { postAction, account } = await server.connectSource('remarkable');
     const laterTime = new Date(Date.now() + 4 * 60 * 60 * 1000);
     const clock = vi.spyOn(server.dependencies, 'getCurrentTime').mockReturnValue(laterTime);
 
-    await post('notebooks');
+    await postAction('notebooks');
     clock.mockRestore();
 
     expect(account.requestPaths[0]).toBe('/token/json/2/user/new');

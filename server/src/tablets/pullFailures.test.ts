@@ -6,10 +6,10 @@ const server = await startTabletTestServer();
 
 describe.each(TABLET_KINDS)('POST /sources/%s/pull', (kind) => {
   it('answers revoked credentials with source_unauthorized', async () => {
-    const { post, client } = await server.connectSource(kind);
+    const { postAction, client } = await server.connectSource(kind);
     await client.post(`/dev/tablets/${kind}/revoke`);
 
-    expect(await post('pull')).toMatchObject({
+    expect(await postAction('pull')).toMatchObject({
       status: 422,
       body: { code: 'source_unauthorized' },
     });
@@ -33,21 +33,21 @@ describe.each(TABLET_KINDS)('POST /sources/%s/pull', (kind) => {
     [429, 503, 'source_rate_limited'],
     [500, 503, 'source_unavailable'],
   ])("converts the cloud's plain-text %i to %i %s", async (cloudStatus, status, code) => {
-    const { post, client } = await server.connectSource(kind);
+    const { postAction, client } = await server.connectSource(kind);
     await client.put(`/dev/tablets/${kind}/behavior`).send({ status: cloudStatus });
 
-    expect(await post('pull')).toMatchObject({ status, body: { code } });
+    expect(await postAction('pull')).toMatchObject({ status, body: { code } });
   });
 
   it("passes on the cloud's Retry-After from a download", async () => {
-    const { post, account } = await server.connectSource(kind);
+    const { postAction, account } = await server.connectSource(kind);
     account.behavior = {
       status: 429,
       retryAfterSeconds: 42,
       successCount: kind === 'remarkable' ? 5 : 3,
     };
 
-    expect((await post('pull')).headers['retry-after']).toBe('42');
+    expect((await postAction('pull')).headers['retry-after']).toBe('42');
   });
 
   it('reports a corrupt page beside the other pages', async () => {
@@ -116,11 +116,11 @@ describe.each(TABLET_KINDS)('POST /sources/%s/pull', (kind) => {
   });
 
   it('rejects credentials that contain a line break', async () => {
-    const { post } = await server.connectSource(kind);
+    const { postAction } = await server.connectSource(kind);
     const token = 'token\r\nX-Injected: 1';
     const credentials = encodeOpaqueValue({ deviceToken: token, accessToken: token });
 
-    expect((await post('pull', { credentials })).body.code).toBe('invalid_request');
+    expect((await postAction('pull', { credentials })).body.code).toBe('invalid_request');
   });
 });
 

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { appendPage } from '../../dev/tablets/fakeAccount.js';
 import { encodeVersion6Page } from '../../dev/tablets/remarkableFiles.js';
-import { createStroke, getRetainedShare } from '../../test/ink.js';
+import { createStroke, getRetainedInkRatio } from '../../test/ink.js';
 import { startTabletTestServer, TABLET_KINDS } from '../../test/tablets.js';
 
 const server = await startTabletTestServer();
@@ -57,7 +57,7 @@ describe.each(TABLET_KINDS)('POST /sources/%s/pull', (kind) => {
 
     expect(changedPages).toMatchObject([{ externalId: original.externalId }]);
     expect(changedPages[0].inkHash).not.toBe(original.inkHash);
-    expect(getRetainedShare(original, changedPages[0])).toBe(1);
+    expect(getRetainedInkRatio(original, changedPages[0])).toBe(1);
   });
 
   it('shows that a rewritten page lost its ink, and when', async () => {
@@ -66,7 +66,7 @@ describe.each(TABLET_KINDS)('POST /sources/%s/pull', (kind) => {
 
     const { original, changedPages } = await syncEdit({ mode: 'replace', text, writtenAt });
 
-    expect(getRetainedShare(original, changedPages[0])).toBeLessThan(0.1);
+    expect(getRetainedInkRatio(original, changedPages[0])).toBeLessThan(0.1);
     expect(changedPages[0]).toMatchObject({ writtenAt, modifiedAt: writtenAt });
   });
 

@@ -3,7 +3,7 @@ import { basename, join } from 'node:path';
 import { afterAll, describe, expect, it } from 'vitest';
 import { listNotebookFiles, openNotebookFile } from '../../dev/tablets/notebookFiles.js';
 import { DEVELOPMENT_WORKER_URL } from '../../dev/workerUrl.js';
-import { decodeImage, getRetainedShare } from '../../test/ink.js';
+import { decodeImage, getRetainedInkRatio } from '../../test/ink.js';
 import { createRenderingPool } from '../rendering/renderingPool.js';
 import { createNotebookRenderer } from './notebookRenderer.js';
 import { parseContent } from './remarkable/documentFiles.js';
@@ -36,8 +36,8 @@ async function renderSample(path) {
 
 async function describePart(part) {
   const { pixels, width, height } = await decodeImage(part);
-  const inkShare = pixels.filter((level) => level < 160).length / pixels.length;
-  if (inkShare === 0 || inkShare > 0.2) return `ink share ${inkShare}`;
+  const inkRatio = pixels.filter((level) => level < 160).length / pixels.length;
+  if (inkRatio === 0 || inkRatio > 0.2) return `ink ratio ${inkRatio}`;
   return width > height ? 'landscape' : 'portrait';
 }
 
@@ -57,7 +57,7 @@ describe('files from real tablets', () => {
       paths.filter((path) => /^0[12]-/.test(basename(path))).map(renderSample),
     );
 
-    expect(getRetainedShare(neat, rushed)).toBe(0);
+    expect(getRetainedInkRatio(neat, rushed)).toBe(0);
   });
 
   it('reads the page times of a .content file', async () => {

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { encodeVersion5Page, encodeVersion6Page } from '../../../dev/tablets/remarkableFiles.js';
-import { createStroke, decodeImage, getRetainedShare } from '../../../test/ink.js';
+import { createStroke, decodeImage, getRetainedInkRatio } from '../../../test/ink.js';
 import { parsePage } from './parsePage.js';
 import { renderRemarkablePage } from './renderPage.js';
 
@@ -121,9 +121,12 @@ describe('the ink sample', () => {
     ['moved', createLines(20, 123.4), 1],
     ['erased by 40 %', createLines(12), 0.6],
     ['erased by 60 %', createLines(8), 0.4],
-  ])('measures writing that was %s', async (_description, strokes, expectedShare) => {
-    const [[earlier], [later]] = await Promise.all([createLines(20), strokes].map(renderStrokes));
+  ])(
+    'returns the retained ink of writing that was %s',
+    async (_description, strokes, expectedRatio) => {
+      const [[earlier], [later]] = await Promise.all([createLines(20), strokes].map(renderStrokes));
 
-    expect(getRetainedShare(earlier, later)).toBeCloseTo(expectedShare, 1);
-  });
+      expect(getRetainedInkRatio(earlier, later)).toBeCloseTo(expectedRatio, 1);
+    },
+  );
 });
