@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createFakeBilling, DEFAULT_BILLING_SETTINGS } from '@/dev/billing/fakeBilling';
-import { expectPathname, pressText } from '@/test/jest/actions';
+import { expectPathname, pressButton, pressText } from '@/test/jest/actions';
 import { createPhone, renderApp } from '@/test/jest/renderApp';
 
 describe('Paywall', () => {
@@ -24,6 +24,27 @@ describe('Paywall', () => {
     await pressText('Subscribe');
 
     expect(await screen.findByText(message)).toBeOnTheScreen();
+  });
+
+  it('purchases the selected plan', async () => {
+    const phone = await createPhone('none');
+    const purchase = jest.fn().mockResolvedValue('cancelled');
+    const { createBilling } = phone.dependencies;
+    phone.dependencies.createBilling = (api) => ({ ...createBilling(api), purchase });
+    await renderApp(phone);
+
+    await pressText('Monthly');
+    await pressButton('Start trial');
+
+    await waitFor(() => expect(purchase).toHaveBeenCalledWith('monthly'));
+  });
+
+  it('says so when there is nothing to restore', async () => {
+    await renderApp(await createPhone('expired'));
+
+    await pressButton('Restore');
+
+    expect(await screen.findByText(/no active subscription to restore/)).toBeOnTheScreen();
   });
 
   it('opens again from the read-only banner', async () => {

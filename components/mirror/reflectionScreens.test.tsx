@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { Linking, RefreshControl } from 'react-native';
 import { deletePage } from '@/services/pages/pageActions';
+import { readReflection } from '@/services/reflections/reflectionRecords';
 import { pressText } from '@/test/jest/actions';
 import { createPhone, createSignedOutPhone, renderApp } from '@/test/jest/renderApp';
 import { DECEMBER_TEXTS, writeDays } from '@/test/reflections';
@@ -150,6 +151,19 @@ describe('Month', () => {
     await renderJournal(DECEMBER_TEXTS, DECEMBER_PATH);
 
     await expectText('There is no writing from November to compare with.');
+  });
+
+  it('shows the perspective checks of the overview', async () => {
+    const phone = await createPhone();
+    await writeDays(phone, DECEMBER_TEXTS);
+    const overview = await readReflection(phone.journal, {
+      kind: 'monthlyOverview',
+      id: '2026-12',
+    });
+
+    await renderApp(phone, DECEMBER_PATH);
+
+    await expectText(overview.perspectiveChecks[0].text);
   });
 
   it('says so when the month shows no growth', async () => {

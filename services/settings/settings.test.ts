@@ -1,11 +1,24 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { createPhone, createSecondPhone } from '@/test/phones';
 import { readResponse } from '../api/client';
+import { refreshJournal } from '../journal/refreshJournal';
 import { getToday, pullSettings, updateSettings } from './settings';
 
 function fetchAccount(phone) {
   return readResponse(phone.journal.api.GET('/account'));
 }
+
+describe('the time zone of the account', () => {
+  it('follows the phone at the next refresh', async () => {
+    const phone = await createPhone();
+    vi.spyOn(phone.dependencies.locale, 'getTimezone').mockReturnValue('Asia/Tokyo');
+
+    await refreshJournal(phone.journal);
+    await phone.waitForJobs();
+
+    expect(await fetchAccount(phone)).toMatchObject({ timezone: 'Asia/Tokyo' });
+  });
+});
 
 describe('updateSettings', () => {
   it('sends a change that was made offline, after a restart and a reconnection', async () => {
