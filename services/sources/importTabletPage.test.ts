@@ -94,7 +94,7 @@ describe.each(TABLET_KINDS)('a %s page', (kind) => {
 
     for (const syncingPhone of phones) {
       expect(await listTexts(syncingPhone)).toEqual([FIRST_TEXT, OTHER_TEXT]);
-      expect(await listPendingPages(each.journal)).toEqual([]);
+      expect(await listPendingPages(syncingPhone.journal)).toEqual([]);
     }
   });
 });
