@@ -85,6 +85,8 @@ test('account deleted on another phone', async ({ app, page }) => {
   });
   await expect(app.getText('Read your mirror')).toBeVisible();
   await phone.restart();
+  // The browser has a copy of the first session, so the other phone needs its own.
+  await phone.signIn();
   await readResponse(phone.journal.api.DELETE('/account'));
   await phone.close();
   await page.reload();
