@@ -32,6 +32,6 @@ function createProject(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
-  maxWorkers: 2,
+  maxWorkers: 1,
   testTimeout: 180_000,
 };

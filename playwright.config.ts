@@ -42,6 +42,8 @@ export default defineConfig({
       executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
       args: [
         '--use-fake-device-for-media-stream',
+        // A test's page closes before optimized code repays its compilation.
+        '--js-flags=--no-turbofan --no-maglev',
         `--disable-features=${DISABLED_FEATURES.join()}`,
       ],
     },

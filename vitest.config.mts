@@ -7,7 +7,7 @@ const SAMPLE_TESTS = `${TEST_DIRECTORIES}/**/*.samples.test.ts`;
 export default defineConfig({
   resolve: { alias: { '@': import.meta.dirname } },
   test: {
-    maxWorkers: 2,
+    maxWorkers: 1,
     // The test files of a worker share its modules, and so its server process.
     isolate: false,
     restoreMocks: true,

@@ -4,7 +4,7 @@ const SAMPLE_TESTS = '{src,dev,scripts,test}/**/*.samples.test.ts';
 
 export default defineConfig({
   test: {
-    maxWorkers: 2,
+    maxWorkers: 1,
     // Each file still starts its own server and database; only the loaded modules are shared.
     isolate: false,
     unstubEnvs: true,
