@@ -135,6 +135,16 @@ describe('a photo backup', () => {
     expect(await listPhotoBackups(phone.journal)).toHaveLength(1);
   });
 
+  it('remains when its decryption fails', async () => {
+    const phone = await createPhone();
+    await capturePhoto(phone);
+    vi.spyOn(phone.dependencies.imageCipher, 'decrypt').mockRejectedValueOnce(new Error('ENOMEM'));
+
+    await expect(restorePhotos(phone.journal)).rejects.toThrow();
+
+    expect(await readRestoredPhotos(phone)).toEqual([new Uint8Array(photo)]);
+  });
+
   it('remains while one half of its spread is in the batch', async () => {
     const phone = await createPhone();
     const batch = await capturePhoto(phone);

@@ -55,11 +55,11 @@ export function setBackupDateChoice(journal: Journal, dateChoice: DateChoice): P
 export async function readPhotoBackup(journal: Journal, id: string): Promise<Uint8Array> {
   const { fileStore, imageCipher } = journal.dependencies;
   const envelope = await fileStore.readFile(getBackupPath(journal, id));
-  if (!envelope) throw new AppError('unreadable_record', `Photo backup ${id} has no file`);
+  if (!envelope) throw new AppError('not_found', `Photo backup ${id} has no file`);
   return decryptFile(imageCipher, journal.keys, { kind: 'photo', id }, envelope);
 }
 
-/** Decrypts each backup to a temporary file. The backups remain, unless they are unreadable. */
+/** Decrypts each backup to a temporary file. The backups remain, unless their file is missing. */
 export async function restorePhotos(journal: Journal): Promise<PickedFile[]> {
   const { dependencies } = journal;
   const photos: PickedFile[] = [];
@@ -69,7 +69,7 @@ export async function restorePhotos(journal: Journal): Promise<PickedFile[]> {
       const uri = await dependencies.temporaryFiles.createFile(`${generateUuid()}.jpg`, photo);
       photos.push({ uri, name: null, backupId: id });
     } catch (error) {
-      if (getErrorCode(error) !== 'unreadable_record') {
+      if (getErrorCode(error) !== 'not_found') {
         await deleteSourceFiles(dependencies, photos);
         throw error;
       }
