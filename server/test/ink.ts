@@ -21,7 +21,7 @@ export function drawSquare(x, y, { width = 1404, height = 1872 } = {}) {
   return pixels;
 }
 
-/** Returns the share of the earlier version's ink that is in the later one, as the app computes it. */
+/** Returns the ratio of the earlier version's ink that is in the later one, as the app computes it. */
 export function getRetainedInkRatio(earlier, later) {
   return (
     earlier.inkSample.filter((mark) => later.inkMarks.includes(mark)).length /

@@ -3,11 +3,11 @@ import type { Database, Transaction } from '../database/client.js';
 import { cachePreparedQuery } from '../database/preparedQuery.js';
 import { accountDeletions, sessions, users, type UserRow } from '../database/schema.js';
 import type { Dependencies } from '../dependencies.js';
-import { HOUR_MS } from '../durations.js';
+import { DAY_MS, HOUR_MS } from '../durations.js';
 import { ApiError } from '../http/errors.js';
 import { generateToken, hashToken } from './tokens.js';
 
-const IDLE_TIMEOUT_MS = 90 * 24 * HOUR_MS;
+const IDLE_TIMEOUT_MS = 90 * DAY_MS;
 const LAST_USED_UPDATE_INTERVAL_MS = HOUR_MS;
 
 export interface Session {

@@ -1,7 +1,7 @@
 import { finishAccountDeletions } from '../account/deleteAccount.js';
 import { deleteExpiredAuthRows } from '../auth/expiredRows.js';
 import type { Dependencies } from '../dependencies.js';
-import { HOUR_MS, MINUTE_MS } from '../durations.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../durations.js';
 import { repeatTask, type RepeatedTask } from './repeatTask.js';
 import { sweepBlobs } from './sweepBlobs.js';
 
@@ -10,7 +10,7 @@ export function startMaintenance(dependencies: Dependencies): RepeatedTask {
   const tasks = [
     repeatTask(() => finishAccountDeletions(dependencies), MINUTE_MS),
     repeatTask(() => deleteExpiredAuthRows(dependencies), HOUR_MS),
-    repeatTask((signal) => sweepBlobs(dependencies, signal), 24 * HOUR_MS),
+    repeatTask((signal) => sweepBlobs(dependencies, signal), DAY_MS),
   ];
   return {
     async stop() {
