@@ -13,3 +13,5 @@ export const MAX_IMAGE_CACHE_BYTES = 500 * MEBIBYTE;
 export const EARLIEST_ENTRY_DATE = '1900-01-01';
 export const MIN_DAYS_FOR_WEEKLY_REPORT = 2;
 export const MIN_DAYS_FOR_MONTHLY_OVERVIEW = 5;
+/** From this local hour of its date, a mirror no longer waits for failed or delayed pages. */
+export const MIRROR_DEADLINE_HOUR = 21;

@@ -1,3 +1,4 @@
+import type { RegionalFormat } from '@/locales/regionalFormat';
 import type { ApiClient } from './api/client';
 import type { Billing } from './billing/billing';
 import type { SqliteDatabases } from './database/connection';
@@ -61,6 +62,7 @@ export interface Clock {
 export interface DeviceLocale {
   /** ISO 639 codes, most preferred first. */
   getLanguageCodes(): string[];
+  getRegionalFormat(): RegionalFormat;
   getTimezone(): string;
 }
 

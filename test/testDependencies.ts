@@ -1,3 +1,4 @@
+import { DEFAULT_REGIONAL_FORMAT } from '@/locales/regionalFormat';
 import { createServerBilling } from '@/services/billing/serverBilling';
 import type { Dependencies } from '@/services/dependencies';
 import { TestClock } from './adapters/clock';
@@ -30,7 +31,11 @@ export function createTestDependencies(apiUrl: string, network: TestNetwork) {
     imageCipher,
     imageManipulator: createImageManipulator(temporaryFiles),
     localAuthentication: createLocalAuthentication(),
-    locale: { getLanguageCodes: () => ['en'], getTimezone: (): string => 'UTC' },
+    locale: {
+      getLanguageCodes: () => ['en'],
+      getRegionalFormat: () => DEFAULT_REGIONAL_FORMAT,
+      getTimezone: (): string => 'UTC',
+    },
     notifications: createNotifications(),
     preferenceStore: createKeyValueStore(),
     secretStore: createKeyValueStore(),

@@ -1,6 +1,12 @@
-import { describe, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { DEFAULT_REGIONAL_FORMAT, setRegionalFormat } from '@/locales/regionalFormat';
 import { getWeekRange } from './dates';
-import { formatDate, formatDateRange, formatDateWithOptionalYear } from './formatDate';
+import {
+  formatDate,
+  formatDateRange,
+  formatDateWithOptionalYear,
+  formatTimeOfDay,
+} from './formatDate';
 
 describe('date formatting', () => {
   it.each(['America/Los_Angeles', 'Europe/Berlin', 'Pacific/Auckland'])(
@@ -24,5 +30,29 @@ describe('date formatting', () => {
     ['2025-12-29', '29 Dec – 4 Jan'],
   ])('shows the week of %s as %s', (weekStart, expected) => {
     expect(formatDateRange(getWeekRange(weekStart))).toBe(expected);
+  });
+});
+
+describe('formatting with the month first and a 12-hour clock', () => {
+  beforeEach(() => setRegionalFormat({ dateOrder: 'monthFirst', uses24HourClock: false }));
+  afterEach(() => setRegionalFormat(DEFAULT_REGIONAL_FORMAT));
+
+  it('puts the month before the day', () => {
+    expect(formatDate('1998-01-22', 'weekdayDayMonthYear')).toBe('Thursday, January 22, 1998');
+  });
+
+  it.each([
+    ['2027-01-04', 'January 4 – 10'],
+    ['2025-12-29', 'Dec 29 – Jan 4'],
+  ])('shows the week of %s as %s', (weekStart, expected) => {
+    expect(formatDateRange(getWeekRange(weekStart))).toBe(expected);
+  });
+
+  it.each([
+    [0, '12:30 AM'],
+    [12, '12:30 PM'],
+    [20, '8:30 PM'],
+  ])('shows minute 30 of hour %i as %s', (hour, expected) => {
+    expect(formatTimeOfDay(hour, 30, 'time')).toBe(expected);
   });
 });

@@ -1,6 +1,11 @@
 import { format } from 'date-fns/format';
 import { translate } from '@/locales';
-import type { common } from '@/locales/en/common';
+import {
+  getDatePattern,
+  getTimePattern,
+  type DateFormat,
+  type TimeFormat,
+} from '@/locales/regionalFormat';
 import {
   getMonth,
   getYear,
@@ -13,10 +18,8 @@ import type { WrittenDate } from './writtenDate';
 
 const LEAP_YEAR = 2000;
 
-type DateFormat = keyof typeof common.dateFormats;
-
 export function formatDate(date: IsoDate | IsoMonth, dateFormat: DateFormat): string {
-  return format(parseIsoDate(date), translate(`common.dateFormats.${dateFormat}`));
+  return format(parseIsoDate(date), getDatePattern(dateFormat));
 }
 
 /** Like `formatDate`, with the year appended unless it is the year of `today`. */
@@ -33,15 +36,20 @@ export function formatDateWithOptionalYear(
 export function formatDateRange({ firstDate, lastDate }: DateRange): string {
   const isOneMonth = getMonth(firstDate) === getMonth(lastDate);
   return translate('reports.dateRange', {
-    firstDate: formatDate(firstDate, isOneMonth ? 'day' : 'dayMonthShort'),
-    lastDate: formatDate(lastDate, isOneMonth ? 'dayMonth' : 'dayMonthShort'),
+    firstDate: formatDate(firstDate, isOneMonth ? 'rangeStart' : 'dayMonthShort'),
+    lastDate: formatDate(lastDate, isOneMonth ? 'rangeEnd' : 'dayMonthShort'),
   });
 }
 
 export function formatWrittenDay({ month, day }: WrittenDate): string {
-  return format(new Date(LEAP_YEAR, month - 1, day), translate('common.dateFormats.dayMonth'));
+  return format(new Date(LEAP_YEAR, month - 1, day), getDatePattern('dayMonth'));
 }
 
 export function formatTime(instant: Date): string {
-  return format(instant, translate('common.timeFormat'));
+  return format(instant, getTimePattern('time'));
+}
+
+/** Uses a fixed date, because today may be one on which the clocks skip `hour`. */
+export function formatTimeOfDay(hour: number, minute: number, timeFormat: TimeFormat): string {
+  return format(new Date(LEAP_YEAR, 0, 1, hour, minute), getTimePattern(timeFormat));
 }

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MIRROR_DEADLINE_HOUR } from '@/constants/limits';
 import { spacing } from '@/constants/theme';
 import { translate } from '@/locales';
 import type { DayState } from '@/services/reflections/dayState';
+import { formatTimeOfDay } from '@/utils/formatDate';
 import { ProsePlaceholder } from '../statements/ProsePlaceholder';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -47,7 +49,10 @@ export function DayStatusCard({ day, label }: Props): ReactNode {
       <View accessible aria-live="polite" style={styles.texts}>
         <Text variant="heading">{translate(`mirror.statuses.${status}.title`)}</Text>
         <Text color="textSecondary">
-          {translate(`mirror.statuses.${status}.message`, { cause: describeFailure(job) })}
+          {translate(`mirror.statuses.${status}.message`, {
+            cause: describeFailure(job),
+            time: formatTimeOfDay(MIRROR_DEADLINE_HOUR, 0, 'wholeHour'),
+          })}
         </Text>
       </View>
       {isInProgress(status) && <ProsePlaceholder />}

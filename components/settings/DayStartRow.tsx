@@ -3,12 +3,12 @@ import { useSettings } from '@/hooks/useJournal';
 import { useJournalMutation } from '@/hooks/useJournalQuery';
 import { translate } from '@/locales';
 import { updateSettings } from '@/services/settings/settings';
+import { formatTimeOfDay } from '@/utils/formatDate';
 import { ListRow } from '../ui/ListRow';
 import { ErrorNotice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
-import { NumberGrid } from './NumberGrid';
-import { formatTimeOfDay, HOURS } from './timeOfDay';
+import { HOURS, NumberGrid } from './NumberGrid';
 
 export function DayStartRow(): ReactNode {
   const { dayStartHour } = useSettings();
@@ -26,7 +26,7 @@ export function DayStartRow(): ReactNode {
       <ListRow
         icon="time-outline"
         title={title}
-        subtitle={formatTimeOfDay(dayStartHour)}
+        subtitle={formatTimeOfDay(dayStartHour, 0, 'wholeHour')}
         onPress={() => setIsSheetOpen(true)}
       />
       <Sheet isOpen={isSheetOpen} title={title} onClose={closeSheet}>
@@ -36,7 +36,7 @@ export function DayStartRow(): ReactNode {
           values={HOURS}
           selectedValue={dayStartHour}
           columnCount={4}
-          formatValue={formatTimeOfDay}
+          formatValue={(hour) => formatTimeOfDay(hour, 0, 'wholeHour')}
           onSelect={(hour) => update.mutate({ dayStartHour: hour }, { onSuccess: closeSheet })}
         />
         <ErrorNotice error={update.error} />

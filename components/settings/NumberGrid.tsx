@@ -4,6 +4,8 @@ import { colors, LARGE_FONT_SCALE, radii } from '@/constants/theme';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
+export const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
+
 const CELL_PADDING = 2;
 
 interface Props {

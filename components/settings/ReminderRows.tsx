@@ -4,12 +4,12 @@ import { useReminderState, useReminderUpdate } from '@/hooks/useReminder';
 import { useDependencies } from '@/hooks/useSession';
 import { translate } from '@/locales';
 import type { ReminderState } from '@/services/reminder/reminder';
+import { formatTimeOfDay } from '@/utils/formatDate';
 import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
 import { ErrorNotice, Notice } from '../ui/Notice';
 import { ReminderTimeSheet } from './ReminderTimeSheet';
 import { SwitchRow } from './SwitchRow';
-import { formatTimeOfDay } from './timeOfDay';
 
 export function ReminderRows(): ReactNode {
   const { notifications } = useDependencies();
@@ -65,5 +65,5 @@ export function ReminderRows(): ReactNode {
 function describeReminder({ isBlocked, isEnabled, hour, minute }: ReminderState): string {
   if (isBlocked) return translate('settings.reminder.blocked');
   if (!isEnabled) return translate('settings.reminder.off');
-  return translate('settings.reminder.daily', { time: formatTimeOfDay(hour, minute) });
+  return translate('settings.reminder.daily', { time: formatTimeOfDay(hour, minute, 'time') });
 }

@@ -1,13 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { useReminderUpdate } from '@/hooks/useReminder';
 import { translate } from '@/locales';
+import { getRegionalFormat } from '@/locales/regionalFormat';
 import type { TimeOfDay } from '@/services/reminder/notifications';
+import { formatTimeOfDay } from '@/utils/formatDate';
 import { Button } from '../ui/Button';
 import { ErrorNotice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
-import { NumberGrid } from './NumberGrid';
-import { formatTimeOfDay, HOURS } from './timeOfDay';
+import { HOURS, NumberGrid } from './NumberGrid';
 
 const MINUTES = [0, 15, 30, 45];
 
@@ -28,8 +29,8 @@ export function ReminderTimeSheet({ initialTime, onClose }: Props): ReactNode {
         label={translate('settings.reminder.hour')}
         values={HOURS}
         selectedValue={hour}
-        columnCount={6}
-        formatValue={(value) => String(value).padStart(2, '0')}
+        columnCount={getRegionalFormat().uses24HourClock ? 6 : 4}
+        formatValue={(value) => formatTimeOfDay(value, 0, 'hour')}
         onSelect={setHour}
       />
       <Text variant="label">{translate('settings.reminder.minute')}</Text>
@@ -38,7 +39,7 @@ export function ReminderTimeSheet({ initialTime, onClose }: Props): ReactNode {
         values={MINUTES}
         selectedValue={minute}
         columnCount={MINUTES.length}
-        formatValue={(value) => formatTimeOfDay(hour, value)}
+        formatValue={(value) => formatTimeOfDay(hour, value, 'hourMinute')}
         onSelect={setMinute}
       />
       <Text variant="caption" color="textTertiary" isCentered>

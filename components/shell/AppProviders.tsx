@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { colors, fonts } from '@/constants/theme';
 import { SessionContext } from '@/hooks/useSession';
+import { setRegionalFormat } from '@/locales/regionalFormat';
 import { closeSession, loadSession } from '@/services/auth/sessionLifecycle';
 import { createSession } from '@/services/auth/sessionState';
 import type { Dependencies } from '@/services/dependencies';
@@ -28,7 +29,8 @@ export function AppProviders({ dependencies, children }: Props): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
 
   useEffect(() => {
-    const { crashReporter, temporaryFiles } = session.dependencies;
+    const { crashReporter, locale, temporaryFiles } = session.dependencies;
+    setRegionalFormat(locale.getRegionalFormat());
     temporaryFiles.deleteStaleFiles().catch(crashReporter.reportError);
     void loadSession(session);
     return () => void closeSession(session);

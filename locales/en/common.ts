@@ -28,24 +28,6 @@ export const common = {
     message:
       'This phone’s secure storage did not answer. Your key and your pages are untouched. Unlock the phone and try again.',
   },
-  /** date-fns patterns. */
-  dateFormats: {
-    weekdayDayMonth: 'EEEE d MMMM',
-    weekdayDayMonthYear: 'EEEE d MMMM yyyy',
-    weekdayDay: 'EEEE d',
-    weekday: 'EEEE',
-    weekdayShort: 'EEE',
-    weekdayInitial: 'EEEEE',
-    day: 'd',
-    dayMonth: 'd MMMM',
-    dayMonthShort: 'd MMM',
-    dayMonthYear: 'd MMMM yyyy',
-    month: 'MMMM',
-    monthShort: 'MMM',
-    monthYear: 'MMMM yyyy',
-    year: 'yyyy',
-  },
-  timeFormat: 'HH:mm',
   calendar: {
     previousMonth: 'Previous month',
     nextMonth: 'Next month',

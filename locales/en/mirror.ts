@@ -59,7 +59,7 @@ export const mirror = {
     },
     awaitingDeadline: {
       title: 'Waiting for a page',
-      message: 'Not every page could be read yet. At 21:00 your mirror is made from the others.',
+      message: 'Not every page could be read yet. At %{time} your mirror is made from the others.',
     },
     pagesDelayed: {
       title: 'This is taking longer',

@@ -11,6 +11,24 @@ describe('locale', () => {
   });
 
   it.each([
+    ['US', 'monthFirst'],
+    ['GB', 'dayFirst'],
+    [null, 'dayFirst'],
+  ])('reports the date order of the region %s as %s', (regionCode, expected) => {
+    getLocales.mockReturnValue([{ regionCode }]);
+    getCalendars.mockReturnValue([{}]);
+
+    expect(locale.getRegionalFormat().dateOrder).toBe(expected);
+  });
+
+  it('takes the clock format from the system setting, not from the region', () => {
+    getLocales.mockReturnValue([{ regionCode: 'DE' }]);
+    getCalendars.mockReturnValue([{ uses24hourClock: false }]);
+
+    expect(locale.getRegionalFormat().uses24HourClock).toBe(false);
+  });
+
+  it.each([
     ['Europe/Berlin', 'Europe/Berlin'],
     [null, 'UTC'],
   ])('reports the time zone %s as %s', (timeZone, expected) => {

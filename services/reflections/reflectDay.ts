@@ -1,4 +1,5 @@
 import { setHours } from 'date-fns/setHours';
+import { MIRROR_DEADLINE_HOUR } from '@/constants/limits';
 import { parseIsoDate } from '@/utils/dates';
 import { readResponse } from '../api/client';
 import { isReadable, type Decrypted } from '../crypto/envelope';
@@ -13,8 +14,6 @@ import { listLatestMirrors, readReflection } from './reflectionRecords';
 import { saveReflection } from './saveReflection';
 import type { DailyMirror } from './schemas';
 
-/** From this local hour of its date, a mirror no longer waits for failed or delayed pages. */
-const DEADLINE_HOUR = 21;
 const KNOWN_THEME_MIRROR_COUNT = 30;
 const MAX_KNOWN_THEME_COUNT = 30;
 
@@ -35,7 +34,7 @@ export const reflectDayJob: JobDefinition = {
     // The push that sends the change queues this day again.
     if (input.pageRows.some((page) => page.transcript && hasUnsentFields(page))) return;
 
-    const deadline = setHours(parseIsoDate(period.id), DEADLINE_HOUR);
+    const deadline = setHours(parseIsoDate(period.id), MIRROR_DEADLINE_HOUR);
     const isBeforeDeadline = journal.dependencies.clock.getCurrentTime() < deadline;
     const hasUnfinishedPages = input.pageRows.some(({ status }) => status !== 'done');
     if (hasUnfinishedPages && isBeforeDeadline && !hasRevisedPages(journal, mirror, input)) {
