@@ -1,5 +1,5 @@
-import { describe, expect, it } from 'vitest';
-import { countRequests } from '@/test/interceptors';
+import { describe, expect, it, vi } from 'vitest';
+import { countRequests, interceptRequests } from '@/test/interceptors';
 import { addProcessedPage, readTranscript } from '@/test/pages';
 import { createPhone, TODAY } from '@/test/phones';
 import { getDayPeriod } from '../reflections/periods';
@@ -22,6 +22,18 @@ describe('recognition', () => {
       expect(lowConfidenceSpans.map(({ start, end }) => text.slice(start, end))).toEqual(['Marta']);
     },
   );
+
+  it('sends the date order of the phone', async () => {
+    const phone = await createPhone();
+    phone.dependencies.locale.getRegionalFormat = () => ({ dateOrder: 'monthFirst' });
+    const interceptor = vi.fn((_request, forwardRequest) => forwardRequest());
+    interceptRequests(phone, /^POST \/process$/, interceptor);
+
+    await addProcessedPage(phone, '3/4 Walked to the river.');
+
+    const [request] = interceptor.mock.lastCall;
+    expect(new URL(request.url).searchParams.get('dateOrder')).toBe('monthFirst');
+  });
 
   it('finishes a page without handwriting and makes no mirror from it', async () => {
     const phone = await createPhone();

@@ -19,7 +19,10 @@ export const recognizePageJob: JobDefinition = {
     const queuedPage = await findPageRow(journal, job.targetId);
     if (!queuedPage) return;
     const body = await loadPageImage(journal, queuedPage, 'image');
-    const query = { languages: journal.settings.getState().languages.join(',') };
+    const query = {
+      languages: journal.settings.getState().languages.join(','),
+      dateOrder: journal.dependencies.locale.getRegionalFormat().dateOrder,
+    };
     const recognition = await readResponse(
       journal.api.POST('/process', { ...BYTES_BODY_OPTIONS, params: { query }, body }),
     );

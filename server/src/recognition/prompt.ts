@@ -1,8 +1,18 @@
 import { describeLanguage } from '../model/languages.js';
 import type { Prompt } from '../model/modelClient.js';
-import { recognitionReplySchema } from './schemas.js';
+import { recognitionReplySchema, type DateOrder } from './schemas.js';
 
-export function buildRecognitionPrompt(languages: string[]): Prompt<typeof recognitionReplySchema> {
+/** English has both date orders, so the language alone does not determine one. */
+const ENGLISH_DATE_RULES: Record<DateOrder, string> = {
+  dayFirst: ' In English, this writer puts the day first: 3/4 is 3 April.',
+  monthFirst: ' In English, this writer puts the month first: 3/4 is March 4.',
+};
+
+export function buildRecognitionPrompt(
+  languages: string[],
+  dateOrder?: DateOrder,
+): Prompt<typeof recognitionReplySchema> {
+  const englishDateRule = dateOrder ? ENGLISH_DATE_RULES[dateOrder] : '';
   const instructions = `You transcribe one page of a handwritten journal for the person who wrote it. They will compare your text with the page, so an admitted doubt serves them better than a fluent guess.
 
 The writer uses these languages, possibly several in one sentence: ${languages.map(describeLanguage).join(', ')}. Transcribe any other language that you find as well.
@@ -18,6 +28,6 @@ The writer uses these languages, possibly several in one sentence: ${languages.m
 
 "languages" lists the ISO 639-1 code of each language in the handwriting, the most used first. A name or a loanword is not a language.
 
-"writtenDate" is the first date that heads an entry, not a date mentioned in passing. It is null unless such a heading gives both day and month. Give "year" as written (98 for '98), or null if none is written. Where day and month could be swapped, follow the custom of the page's language.`;
+"writtenDate" is the first date that heads an entry, not a date mentioned in passing. It is null unless such a heading gives both day and month. Give "year" as written (98 for '98), or null if none is written. Where day and month could be swapped, follow the custom of the page's language.${englishDateRule}`;
   return { instructions, replyName: 'recognition', replySchema: recognitionReplySchema };
 }

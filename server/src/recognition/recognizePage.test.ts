@@ -41,6 +41,18 @@ async function listUncertainWords(firstText, verifier) {
 }
 
 describe('recognizePage', () => {
+  it.each([
+    ['dayFirst', '3/4 is 3 April'],
+    ['monthFirst', '3/4 is March 4'],
+  ])('with dateOrder %s tells the model that %s', async (dateOrder, expectedRule) => {
+    const model = createReader('A day.');
+    const request = { image: pageImage, languages: ['en'], dateOrder, now: new Date() };
+
+    await recognizePage(model, request, signal);
+
+    expect(model.requests[0].prompt.instructions).toContain(expectedRule);
+  });
+
   it('names all selected languages in one request', async () => {
     const model = createReader('A day.');
 

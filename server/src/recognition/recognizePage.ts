@@ -5,7 +5,7 @@ import { markDifferingWords } from './compareReadings.js';
 import { BLANK_RECOGNITION, parseReply } from './parseReply.js';
 import { prepareImage } from './prepareImage.js';
 import { buildRecognitionPrompt } from './prompt.js';
-import type { Recognition } from './schemas.js';
+import type { DateOrder, Recognition } from './schemas.js';
 
 // After the first reading, the second may take the longer of these two.
 const MIN_VERIFIER_TIMEOUT_MS = 1000;
@@ -14,19 +14,20 @@ const VERIFIER_TIMEOUT_RATIO = 0.25;
 interface RecognitionRequest {
   image: Buffer;
   languages: string[];
+  dateOrder?: DateOrder;
   /** Determines the century of a two-digit year. */
   now: Date;
 }
 
 export async function recognizePage(
   modelClient: ModelClient,
-  { image, languages, now }: RecognitionRequest,
+  { image, languages, dateOrder, now }: RecognitionRequest,
   signal: AbortSignal,
 ): Promise<Recognition> {
   const jpeg = await prepareImage(image);
   if (await isBlankImage(jpeg)) return BLANK_RECOGNITION;
 
-  const prompt = buildRecognitionPrompt(languages);
+  const prompt = buildRecognitionPrompt(languages, dateOrder);
   const url = `data:image/jpeg;base64,${jpeg.toString('base64')}`;
   const content: MessageContent = [{ type: 'image_url', image_url: { url } }];
   const controller = new AbortController();

@@ -6,7 +6,7 @@ import { languageListSchema } from '../http/schemas.js';
 import { MAX_IMAGE_BYTES } from '../limits.js';
 import { MODEL_ERROR_CODES } from '../model/modelErrors.js';
 import { recognizePage } from './recognizePage.js';
-import { recognitionSchema } from './schemas.js';
+import { dateOrderSchema, recognitionSchema } from './schemas.js';
 
 export const RECOGNITION_LIMIT: RateLimit = {
   name: 'recognition',
@@ -27,6 +27,9 @@ export const recognitionRoutes = [
         .describe('Comma-separated language tags')
         .transform((list) => list.split(','))
         .pipe(languageListSchema),
+      dateOrder: dateOrderSchema
+        .optional()
+        .describe('How to read a heading such as 3/4 on an English page'),
     }),
     body: bytesSchema,
     maxBodyBytes: MAX_IMAGE_BYTES,

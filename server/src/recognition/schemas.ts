@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+export const dateOrderSchema = z.enum(['dayFirst', 'monthFirst']);
+
 const writtenDateSchema = z.object({
   year: z.int().nullable(),
   month: z.int().min(1).max(12),
@@ -29,6 +31,7 @@ export const recognitionSchema = recognitionReplySchema
   })
   .meta({ id: 'Recognition' });
 
+export type DateOrder = z.output<typeof dateOrderSchema>;
 export type TextSpan = z.output<typeof textSpanSchema>;
 export type WrittenDate = z.output<typeof writtenDateSchema>;
 export type RecognitionReply = z.output<typeof recognitionReplySchema>;
