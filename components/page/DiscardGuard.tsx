@@ -9,10 +9,11 @@ interface Props {
   hasChanges: boolean;
   /** Closes the screen without confirmation. */
   isFinished: boolean;
+  onDiscard?: () => void;
 }
 
 /** Asks before a back button or gesture closes a screen with unsaved text. */
-export function DiscardGuard({ hasChanges, isFinished }: Props): ReactNode {
+export function DiscardGuard({ hasChanges, isFinished, onDiscard }: Props): ReactNode {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
@@ -25,6 +26,7 @@ export function DiscardGuard({ hasChanges, isFinished }: Props): ReactNode {
 
   function discardChanges(): void {
     setBlockedAction(null);
+    onDiscard?.();
     if (blockedAction) navigation.dispatch(blockedAction);
   }
 

@@ -1,10 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
-import { useJournalMutation } from '@/hooks/useJournalQuery';
 import { translate } from '@/locales';
-import { editTranscript } from '@/services/pages/editTranscript';
 import { Header } from '../ui/Header';
 import { ErrorNotice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
@@ -14,19 +12,15 @@ import { Touchable } from '../ui/Touchable';
 import { DiscardGuard } from './DiscardGuard';
 import { EditorRoute, type EditorProps } from './EditorRoute';
 import { PageViewer } from './PageViewer';
+import { useTextEditor } from './useTextEditor';
 
 export function EditTextScreen(): ReactNode {
   return <EditorRoute>{(props) => <TextEditor {...props} />}</EditorRoute>;
 }
 
-function TextEditor({ page, transcript }: EditorProps): ReactNode {
+function TextEditor(props: EditorProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const [baseTranscript] = useState(transcript);
-  const [text, setText] = useState(baseTranscript.text);
-  const saving = useJournalMutation((journal) =>
-    editTranscript(journal, page.id, text, baseTranscript),
-  );
-  const hasChanges = text !== baseTranscript.text;
+  const { text, hasChanges, saving, changeText, clearUnsavedEdit } = useTextEditor(props);
 
   // In the header, the button leaves the space above the keyboard to the image and the text.
   const saveButton = (
@@ -45,7 +39,7 @@ function TextEditor({ page, transcript }: EditorProps): ReactNode {
       header={<Header title={translate('page.actions.editText')} action={saveButton} />}
       isScrollable={false}
     >
-      <PageViewer page={page} />
+      <PageViewer page={props.page} />
       <View style={[styles.form, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
         <ErrorNotice error={saving.error} />
         <ThemedInput
@@ -54,11 +48,15 @@ function TextEditor({ page, transcript }: EditorProps): ReactNode {
           multiline
           autoCorrect={false}
           value={text}
-          onChangeText={setText}
+          onChangeText={changeText}
           style={styles.input}
         />
       </View>
-      <DiscardGuard hasChanges={hasChanges} isFinished={saving.isSuccess} />
+      <DiscardGuard
+        hasChanges={hasChanges}
+        isFinished={saving.isSuccess}
+        onDiscard={clearUnsavedEdit}
+      />
     </Screen>
   );
 }

@@ -4,12 +4,12 @@ import { useDeferredPaywall } from '@/hooks/useDeferredPaywall';
 import { useAccess } from '@/hooks/useJournal';
 import { usePage } from '@/hooks/usePages';
 import { UNREADABLE } from '@/services/crypto/envelope';
-import type { PageSummary } from '@/services/pages/pageViews';
+import type { PageDetails } from '@/services/pages/pageDetails';
 import { EMPTY_TRANSCRIPT, type Transcript } from '@/services/pages/transcript';
 import { PageRoute } from './PageRoute';
 
 export interface EditorProps {
-  page: PageSummary;
+  page: PageDetails;
   transcript: Transcript;
 }
 

@@ -5,15 +5,15 @@ import { spacing } from '@/constants/theme';
 import { useEntitlementGuard } from '@/hooks/useEntitlementGuard';
 import { translate } from '@/locales';
 import { UNREADABLE } from '@/services/crypto/envelope';
+import type { PageDetails } from '@/services/pages/pageDetails';
 import { isStalled } from '@/services/pages/pageState';
-import type { Page } from '@/services/pages/pageViews';
 import { Button } from '../ui/Button';
 import { navigateBack } from '../ui/navigateBack';
 import { ChangeDateButton } from './ChangeDateButton';
 import { DeletePageButton } from './DeletePageButton';
 import { ReprocessButton } from './ReprocessButton';
 
-export function PageFooter({ page }: { page: Page }): ReactNode {
+export function PageFooter({ page }: { page: PageDetails }): ReactNode {
   const runIfEntitled = useEntitlementGuard();
   const isUnreadable = page.transcript === UNREADABLE;
   const isEditable = !isUnreadable && (page.hasTranscript || page.status === 'failed');
@@ -24,9 +24,9 @@ export function PageFooter({ page }: { page: Page }): ReactNode {
     <>
       {isEditable && (
         <Button
-          label={translate('page.actions.editText')}
+          label={translate(`page.actions.${page.unsavedEdit ? 'resumeEdit' : 'editText'}`)}
           icon="create-outline"
-          variant="outline"
+          variant={page.unsavedEdit ? 'primary' : 'outline'}
           onPress={() => runIfEntitled(() => router.push(`/page/${page.id}/edit`))}
         />
       )}

@@ -1,11 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { colors } from '@/constants/theme';
 import { editTranscript } from '@/services/pages/editTranscript';
+import { writeUnsavedEdit } from '@/services/pages/unsavedEdit';
 import { pressButton } from '@/test/jest/actions';
 import { createPhone, renderApp } from '@/test/jest/renderApp';
 import {
   addProcessedPage,
   insertPages,
+  readTranscript,
   refuseRecognition,
   saveConcurrentEdits,
 } from '@/test/pages';
@@ -69,6 +71,15 @@ describe('Page Detail', () => {
     expect(await screen.findByText('22 January 1998 · Page 1')).toBeOnTheScreen();
   });
 
+  it('moves the page to a date from the calendar', async () => {
+    await renderPage();
+
+    await pressButton('Change date');
+    fireEvent.press(await screen.findByLabelText('Saturday 2 January 2027'));
+
+    expect(await screen.findByText('2 January · Page 1')).toBeOnTheScreen();
+  });
+
   it('replaces an edit by Reprocess after a confirmation', async () => {
     await renderPage({
       prepareJournal: (phone, pageId) => editTranscript(phone.journal, pageId, 'My text.'),
@@ -123,6 +134,37 @@ describe('Edit text', () => {
     await pressButton('Discard changes');
 
     expect(await screen.findByText('Said yes to Marta again.')).toBeOnTheScreen();
+  });
+});
+
+describe('an unsaved edit', () => {
+  async function resumeEdit() {
+    await renderPage({
+      async prepareJournal(phone, pageId) {
+        const baseTranscript = await readTranscript(phone, pageId);
+        await writeUnsavedEdit(phone.journal, pageId, { text: 'My text.', baseTranscript });
+      },
+    });
+    await pressButton('Finish your unsaved edit');
+    await screen.findByDisplayValue('My text.');
+  }
+
+  it('becomes the text of the page when it is saved', async () => {
+    await resumeEdit();
+
+    await pressButton('Save');
+
+    await screen.findByRole('button', { name: 'Edit text' });
+    expect(await screen.findByText('My text.')).toBeOnTheScreen();
+  });
+
+  it('is not offered again after it is discarded', async () => {
+    await resumeEdit();
+
+    await pressButton('Back');
+    await pressButton('Discard changes');
+
+    expect(await screen.findByRole('button', { name: 'Edit text' })).toBeOnTheScreen();
   });
 });
 

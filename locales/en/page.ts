@@ -77,6 +77,7 @@ export const page = {
   waitingForSubscription: 'It continues once your subscription is active.',
   actions: {
     editText: 'Edit text',
+    resumeEdit: 'Finish your unsaved edit',
     changeDate: 'Change date',
     chooseDate: 'Choose a date',
     chooseYear: 'Choose the year',

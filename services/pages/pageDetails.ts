@@ -3,6 +3,7 @@ import type { Journal, Store } from '../journal/types';
 import { readDateSuggestion } from './dateSuggestion';
 import { listPageIds } from './pageRows';
 import { readPage, type Page } from './pageViews';
+import { readUnsavedEdit, type UnsavedEdit } from './unsavedEdit';
 
 /** Where a page stands among the pages of its day. */
 interface PagePosition {
@@ -17,6 +18,7 @@ export interface PageDetails extends Page {
   /** Null while the page belongs to no day. */
   position: PagePosition | null;
   suggestedDate: IsoDate | null;
+  unsavedEdit: UnsavedEdit | null;
 }
 
 export async function readPageDetails(
@@ -29,6 +31,7 @@ export async function readPageDetails(
     ...page,
     position: await readPagePosition(journal, page),
     suggestedDate: await readDateSuggestion(journal, page),
+    unsavedEdit: await readUnsavedEdit(journal, pageId),
   };
 }
 

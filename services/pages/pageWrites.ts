@@ -4,6 +4,7 @@ import { jobs, pages, pageTombstones, type JobType, type PageRow } from '../data
 import { cancelJobs, enqueueJob } from '../jobs/jobQueue';
 import type { Transaction } from '../journal/types';
 import { enqueueDayCheck } from '../reflections/periods';
+import { deleteUnsavedEdit } from './unsavedEdit';
 
 /** A change to only these fields affects no reflection. */
 const SYNC_STATE_FIELDS: (keyof PageRow)[] = ['changeNumber', 'version', 'isUnconfirmed'];
@@ -62,6 +63,7 @@ export async function deletePageRow(
   const [page] = await database.delete(pages).where(eq(pages.id, pageId)).returning();
   if (page) {
     await cancelJobs(transaction, ['uploadPage', 'recognizePage', 'pushPage'], pageId);
+    await deleteUnsavedEdit(transaction, pageId);
     await enqueueDayCheck(transaction, page.entryDate);
   }
   return page;

@@ -3,7 +3,7 @@ import { decryptJson, decryptJsonNatively, encryptJson, type Decrypted } from '.
 import type { JournalKeys } from '../crypto/keys';
 import type { Journal } from '../journal/types';
 
-const transcriptSchema = z.object({
+export const transcriptSchema = z.object({
   /** Empty when no handwriting was found. */
   text: z.string(),
   languages: z.array(z.string()),

@@ -1,0 +1,44 @@
+import type { UseMutationResult } from '@tanstack/react-query';
+import { useRef, useState } from 'react';
+import { useJournalMutation } from '@/hooks/useJournalQuery';
+import { editTranscript } from '@/services/pages/editTranscript';
+import { writeUnsavedEdit } from '@/services/pages/unsavedEdit';
+import type { EditorProps } from './EditorRoute';
+
+const AUTOSAVE_DELAY_MS = 500;
+
+interface TextEditorState {
+  text: string;
+  hasChanges: boolean;
+  saving: UseMutationResult<void, Error, void>;
+  changeText: (text: string) => void;
+  clearUnsavedEdit: () => void;
+}
+
+/** Resumes the page's unsaved edit, if it has one, and stores it after each pause in typing. */
+export function useTextEditor({ page, transcript }: EditorProps): TextEditorState {
+  const [baseTranscript] = useState(page.unsavedEdit?.baseTranscript ?? transcript);
+  const [text, setText] = useState(page.unsavedEdit?.text ?? transcript.text);
+  const autosaveTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  const autosave = useJournalMutation((journal, typedText: string) =>
+    writeUnsavedEdit(journal, page.id, { text: typedText, baseTranscript }),
+  );
+  const saving = useJournalMutation(async (journal) => {
+    await editTranscript(journal, page.id, text, baseTranscript);
+    clearUnsavedEdit();
+  });
+
+  function changeText(typedText: string): void {
+    setText(typedText);
+    clearTimeout(autosaveTimer.current);
+    autosaveTimer.current = setTimeout(() => autosave.mutate(typedText), AUTOSAVE_DELAY_MS);
+  }
+
+  function clearUnsavedEdit(): void {
+    clearTimeout(autosaveTimer.current);
+    autosave.mutate(baseTranscript.text);
+  }
+
+  return { text, hasChanges: text !== baseTranscript.text, saving, changeText, clearUnsavedEdit };
+}
