@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Linking } from 'react-native';
 import { enqueuePdf } from '@/services/imports/pdfQueue';
+import { backUpPhoto } from '@/services/imports/photoBackups';
 import { pressButton, pressControl } from '@/test/jest/actions';
 import { createPhone, createSignedOutPhone, renderApp } from '@/test/jest/renderApp';
 
@@ -76,6 +77,20 @@ describe('Add Page', () => {
     await pressButton('Add page');
 
     expect(await screen.findByText('Page 1 of 1')).toBeOnTheScreen();
+  });
+
+  it('deletes a damaged photo backup when it is discarded', async () => {
+    const phone = await createPhone();
+    const { files } = phone.dependencies.fileStore;
+    const { uri } = await createPhoto(phone, 'Rain.');
+    await backUpPhoto(phone.journal, uri, { entryDate: '2027-01-06', usesWrittenDates: false });
+    for (const file of files.values()) file.fill(0, -16);
+    await renderApp(phone, '/add');
+    await screen.findByText('A photo did not open');
+
+    await pressButton('Discard');
+
+    await waitFor(() => expect(files.size).toBe(0));
   });
 });
 

@@ -6,7 +6,6 @@ import { useDeferredPaywall } from '@/hooks/useDeferredPaywall';
 import { useDraftBatch } from '@/hooks/useDraftBatch';
 import { useJournal } from '@/hooks/useJournal';
 import { useJournalMutation } from '@/hooks/useJournalQuery';
-import { useRecoveredImages } from '@/hooks/useRecoveredImages';
 import { useToday } from '@/hooks/useToday';
 import { translate } from '@/locales';
 import type { PickedFile } from '@/services/imports/filePicker';
@@ -20,6 +19,7 @@ import { AddPageScreen } from './AddPageScreen';
 import { CameraDeniedSheet } from './CameraDeniedSheet';
 import { CameraScreen } from './CameraScreen';
 import type { PageSource } from './PageSourceList';
+import { PhotoRecovery } from './PhotoRecovery';
 import { RejectionSheet } from './RejectionSheet';
 import { ReviewScreen } from './ReviewScreen';
 import { SavingScreen } from './SavingScreen';
@@ -46,10 +46,6 @@ export function CaptureFlow(): ReactNode {
   const isFinished = isSaved && saving.data?.rejections.length === 0;
 
   useDeferredPaywall();
-  useRecoveredImages((getFiles, storedDateChoice) => {
-    if (storedDateChoice) setDateChoice(storedDateChoice);
-    openFiles(getFiles);
-  });
   useEffect(() => {
     if (isFinished) navigateToSavedPages(dateChoice, initialDate);
   }, [isFinished, dateChoice, initialDate]);
@@ -126,6 +122,12 @@ export function CaptureFlow(): ReactNode {
   return (
     <>
       {renderStep()}
+      <PhotoRecovery
+        onRecovered={(getFiles, storedDateChoice) => {
+          if (storedDateChoice) setDateChoice(storedDateChoice);
+          openFiles(getFiles);
+        }}
+      />
       <RejectionSheet
         rejections={[...(opening.data ?? []), ...(saving.data?.rejections ?? [])]}
         savedCount={savedCount}

@@ -105,6 +105,14 @@ export const capture = {
     message: 'Each one is locked with your key. Keep Longhand open for a moment.',
     progress: 'Pages added',
   },
+  unreadablePhotos: {
+    title: { one: 'A photo did not open', other: '%{count} photos did not open' },
+    message: {
+      one: 'You took it earlier, and it is not in your journal yet. If this happens again, the photo is damaged: discard it and photograph the page once more.',
+      other: 'You took them earlier, and they are not in your journal yet. If this happens again, the photos are damaged: discard them and photograph the pages once more.',
+    },
+    keep: 'Try again next time',
+  },
   result: {
     title: { one: 'One could not be added', other: '%{count} could not be added' },
     saved: { one: '1 page was added.', other: '%{count} pages were added.' },

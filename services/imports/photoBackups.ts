@@ -18,6 +18,12 @@ const PHOTO_BACKUPS = { key: 'photoBackups', schema: z.array(backupSchema) };
 
 type PhotoBackup = z.output<typeof backupSchema>;
 
+interface RestoredPhotos {
+  photos: PickedFile[];
+  /** A decryption can also fail for lack of memory, so only the user deletes these. */
+  unreadableBackupIds: string[];
+}
+
 function getBackupPath({ keys }: Store, backupId: string): string {
   return `${keys.userId}/${backupId}.photo`;
 }
@@ -60,23 +66,28 @@ export async function readPhotoBackup(journal: Journal, id: string): Promise<Uin
 }
 
 /** Decrypts each backup to a temporary file. The backups remain, unless their file is missing. */
-export async function restorePhotos(journal: Journal): Promise<PickedFile[]> {
+export async function restorePhotos(journal: Journal): Promise<RestoredPhotos> {
   const { dependencies } = journal;
   const photos: PickedFile[] = [];
+  const unreadableBackupIds: string[] = [];
   for (const { id } of await listPhotoBackups(journal)) {
     try {
       const photo = await readPhotoBackup(journal, id);
       const uri = await dependencies.temporaryFiles.createFile(`${generateUuid()}.jpg`, photo);
       photos.push({ uri, name: null, backupId: id });
     } catch (error) {
-      if (getErrorCode(error) !== 'not_found') {
+      const errorCode = getErrorCode(error);
+      if (errorCode === 'unreadable_record') {
+        unreadableBackupIds.push(id);
+      } else if (errorCode === 'not_found') {
+        await deletePhotoBackup(journal, id);
+      } else {
         await deleteSourceFiles(dependencies, photos);
         throw error;
       }
-      await deletePhotoBackup(journal, id);
     }
   }
-  return photos;
+  return { photos, unreadableBackupIds };
 }
 
 /** If the app is killed between the two steps, `restorePhotos` removes the entry. */
