@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { eraseLocalAccount } from '@/services/auth/sessionLifecycle';
+import { createServerBilling } from '@/services/billing/serverBilling';
 import { updateReminder } from '@/services/reminder/reminder';
-import { expectPathname, pressText } from '@/test/jest/actions';
+import { expectPathname, pressButton, pressText } from '@/test/jest/actions';
 import { createPhone, renderApp } from '@/test/jest/renderApp';
 
 describe('Settings', () => {
@@ -17,6 +18,22 @@ describe('Settings', () => {
       hour: 7,
       minute: 15,
     });
+  });
+
+  it('opens the subscription management of a store', async () => {
+    const phone = await createPhone();
+    const manage = jest.fn();
+    phone.dependencies.createBilling = (api) => ({
+      ...createServerBilling(api),
+      canCharge: true,
+      manage,
+    });
+    await renderApp(phone, '/settings');
+
+    await pressText('Manage subscription');
+    await pressButton('Change or cancel');
+
+    await waitFor(() => expect(manage).toHaveBeenCalled());
   });
 
   it('explains why the last language cannot be removed', async () => {

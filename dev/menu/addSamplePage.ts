@@ -22,8 +22,8 @@ export async function addSamplePage(journal: Journal, devApi: DevApi): Promise<v
   const uri = await temporaryFiles.createFile('sample-page.jpg', image);
 
   const batch = new DraftBatch(journal);
-  await batch.addFiles([{ uri, name: null }]);
+  const fileRejections = await batch.addFiles([{ uri, name: null }]);
   const result = await batch.saveDrafts({ entryDate: getToday(journal), usesWrittenDates: false });
-  const [rejection] = result.rejections;
+  const [rejection] = [...fileRejections, ...result.rejections];
   if (rejection) throw new Error(`The sample page was rejected with ${rejection.errorCode}`);
 }

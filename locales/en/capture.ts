@@ -109,7 +109,8 @@ export const capture = {
     title: { one: 'A photo did not open', other: '%{count} photos did not open' },
     message: {
       one: 'You took it earlier, and it is not in your journal yet. If this happens again, the photo is damaged: discard it and photograph the page once more.',
-      other: 'You took them earlier, and they are not in your journal yet. If this happens again, the photos are damaged: discard them and photograph the pages once more.',
+      other:
+        'You took them earlier, and they are not in your journal yet. If this happens again, the photos are damaged: discard them and photograph the pages once more.',
     },
     keep: 'Try again next time',
   },
