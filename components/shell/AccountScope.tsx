@@ -8,6 +8,9 @@ import { AppError } from '@/services/errors';
 import type { Journal } from '@/services/journal/types';
 import { SheetHost } from '../ui/SheetHost';
 
+/** The default keeps a finished mutation's variables, such as typed text, for five minutes. */
+const MUTATION_GC_TIME_MS = 500;
+
 interface Props {
   journal: Journal | null;
   children: ReactNode;
@@ -39,7 +42,7 @@ function createQueryClient(crashReporter: CrashReporter): QueryClient {
     // Queries read the local database, so they need no network and go stale only on a commit.
     defaultOptions: {
       queries: { networkMode: 'always', staleTime: Infinity, retry: false },
-      mutations: { networkMode: 'always' },
+      mutations: { networkMode: 'always', gcTime: MUTATION_GC_TIME_MS },
     },
   });
 }
