@@ -1,6 +1,7 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useJournalMutation } from '@/hooks/useJournalQuery';
+import { usePage } from '@/hooks/usePages';
 import { editTranscript } from '@/services/pages/editTranscript';
 import { writeUnsavedEdit } from '@/services/pages/unsavedEdit';
 import type { EditorProps } from './EditorRoute';
@@ -19,6 +20,7 @@ interface TextEditorState {
 export function useTextEditor({ page, transcript }: EditorProps): TextEditorState {
   const [baseTranscript] = useState(page.unsavedEdit?.baseTranscript ?? transcript);
   const [text, setText] = useState(page.unsavedEdit?.text ?? transcript.text);
+  const { refetch: refetchPage } = usePage(page.id);
   const autosaveTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   const autosave = useJournalMutation((journal, typedText: string) =>
@@ -26,7 +28,10 @@ export function useTextEditor({ page, transcript }: EditorProps): TextEditorStat
   );
   const saving = useJournalMutation(async (journal) => {
     await editTranscript(journal, page.id, text, baseTranscript);
-    clearUnsavedEdit();
+    clearTimeout(autosaveTimer.current);
+    await autosave.mutateAsync(baseTranscript.text);
+    // Otherwise Page Detail would show the previous text for a moment after the editor closes.
+    await refetchPage();
   });
 
   function changeText(typedText: string): void {
