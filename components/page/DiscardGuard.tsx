@@ -9,7 +9,8 @@ interface Props {
   hasChanges: boolean;
   /** Closes the screen without confirmation. */
   isFinished: boolean;
-  onDiscard?: () => void;
+  /** Runs before the screen closes, which it does also after a rejection. */
+  onDiscard?: () => Promise<void>;
 }
 
 /** Asks before a back button or gesture closes a screen with unsaved text. */
@@ -24,9 +25,9 @@ export function DiscardGuard({ hasChanges, isFinished, onDiscard }: Props): Reac
     if (isFinished) navigateBack();
   }, [isFinished]);
 
-  function discardChanges(): void {
+  async function discardChanges(): Promise<void> {
     setBlockedAction(null);
-    onDiscard?.();
+    await Promise.allSettled([onDiscard?.()]);
     if (blockedAction) navigation.dispatch(blockedAction);
   }
 

@@ -47,6 +47,7 @@ function TextEditor(props: EditorProps): ReactNode {
           placeholder={translate('page.editor.placeholder')}
           multiline
           autoCorrect={false}
+          readOnly={saving.isPending}
           value={text}
           onChangeText={changeText}
           style={styles.input}

@@ -13,7 +13,7 @@ interface TextEditorState {
   hasChanges: boolean;
   saving: UseMutationResult<void, Error, void>;
   changeText: (text: string) => void;
-  clearUnsavedEdit: () => void;
+  clearUnsavedEdit: () => Promise<void>;
 }
 
 /** Resumes the page's unsaved edit, if it has one, and stores it after each pause in typing. */
@@ -28,10 +28,7 @@ export function useTextEditor({ page, transcript }: EditorProps): TextEditorStat
   );
   const saving = useJournalMutation(async (journal) => {
     await editTranscript(journal, page.id, text, baseTranscript);
-    clearTimeout(autosaveTimer.current);
-    await autosave.mutateAsync(baseTranscript.text);
-    // Otherwise Page Detail would show the previous text for a moment after the editor closes.
-    await refetchPage();
+    await clearUnsavedEdit();
   });
 
   function changeText(typedText: string): void {
@@ -40,9 +37,11 @@ export function useTextEditor({ page, transcript }: EditorProps): TextEditorStat
     autosaveTimer.current = setTimeout(() => autosave.mutate(typedText), AUTOSAVE_DELAY_MS);
   }
 
-  function clearUnsavedEdit(): void {
+  async function clearUnsavedEdit(): Promise<void> {
     clearTimeout(autosaveTimer.current);
-    autosave.mutate(baseTranscript.text);
+    await autosave.mutateAsync(baseTranscript.text);
+    // Otherwise Page Detail would show the previous text for a moment after the editor closes.
+    await refetchPage();
   }
 
   return { text, hasChanges: text !== baseTranscript.text, saving, changeText, clearUnsavedEdit };
