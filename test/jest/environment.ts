@@ -1,12 +1,16 @@
-import SkiaEnvironment from '@shopify/react-native-skia/jestEnv.js';
+import initializeCanvasKit from 'canvaskit-wasm/bin/full/canvaskit';
+import { TestEnvironment } from 'jest-environment-node';
 import { getSharedServer } from '../serverProcess';
 
-/** Passes in what the Expo preset replaces with stubs, and the worker's server. */
-export default class ScreenTestEnvironment extends SkiaEnvironment {
+const sharedCanvasKit = initializeCanvasKit();
+
+/** Passes in what the Expo preset replaces with stubs, Skia's CanvasKit, and the worker's server. */
+export default class ScreenTestEnvironment extends TestEnvironment {
   customExportConditions = ['require', 'react-native'];
 
   async setup() {
     await super.setup();
+    this.global.CanvasKit = await sharedCanvasKit;
     this.global.hostEnvironment = { fetch, getSharedServer };
   }
 }
