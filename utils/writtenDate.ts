@@ -4,6 +4,7 @@ import { formatIsoDate, parseIsoDate, shiftDate, type IsoDate } from './dates';
 
 /** A date further than this before the previous page's date belongs to the next year. */
 const MAX_BACKWARD_DAY_COUNT = 60;
+const MAX_NEW_YEAR_GAP_DAY_COUNT = 31;
 const DAYS_PER_YEAR = 365;
 
 /** The date in a page's heading. */
@@ -31,7 +32,14 @@ export function resolveBatchDate(
   today: IsoDate,
 ): IsoDate | null {
   if (!writtenDate) return previousDate;
-  if (writtenDate.year !== null) return convertWrittenDate(writtenDate, writtenDate.year, today);
+  if (writtenDate.year !== null) {
+    // In January, a writer often still writes the previous year.
+    const nextYearDate = convertWrittenDate(writtenDate, writtenDate.year + 1, today);
+    const hasOutdatedYear = writtenDate.month === 1 && isSoonAfter(nextYearDate, previousDate);
+    return hasOutdatedYear
+      ? nextYearDate
+      : convertWrittenDate(writtenDate, writtenDate.year, today);
+  }
   if (!previousDate) return null;
 
   const previousYear = parseIsoDate(previousDate).getFullYear();
@@ -43,4 +51,9 @@ export function resolveBatchDate(
   return (
     candidates.find((date) => date !== null && date >= earliestDate && date <= latestDate) ?? null
   );
+}
+
+function isSoonAfter(date: IsoDate | null, previousDate: IsoDate | null): boolean {
+  if (date === null || previousDate === null) return false;
+  return date > previousDate && date <= shiftDate(previousDate, MAX_NEW_YEAR_GAP_DAY_COUNT);
 }
