@@ -34,6 +34,7 @@ interface StateDescription {
 
 export function useStateDescription({
   state,
+  status,
   job,
   errorCode,
   yearlessDate,
@@ -52,6 +53,7 @@ export function useStateDescription({
     };
   }
 
+  const awaitsOnlyUpload = state === 'waiting' && status === 'done';
   const values = {
     reason: describeErrorCode(job?.errorCode ?? errorCode ?? 'unknown_error'),
     date: yearlessDate && formatWrittenDay(yearlessDate),
@@ -61,7 +63,10 @@ export function useStateDescription({
     icon: ICON_BY_STATE[state],
     tone: state === 'failed' || state === 'uploadRejected' ? 'danger' : 'accent',
     title: translate(`page.states.${state}.title`, values),
-    message: translate(`page.states.${state}.message`, values),
+    message: translate(
+      awaitsOnlyUpload ? 'page.waitingForUpload' : `page.states.${state}.message`,
+      values,
+    ),
     hasActions: needsAttention(state),
   };
 }

@@ -73,6 +73,7 @@ export const page = {
     },
     done: { title: 'Read', message: 'This page is in your journal.' },
   },
+  waitingForUpload: 'It has been read, and is uploaded soon.',
   waitingOffline: 'It continues when you are back online.',
   waitingForSubscription: 'It continues once your subscription is active.',
   actions: {
@@ -143,6 +144,7 @@ export const page = {
     title: 'Pending pages',
     attentionCount: { one: '1 page needs a look', other: '%{count} pages need a look' },
     waitingCount: { one: '1 page on its way', other: '%{count} pages on their way' },
+    readCount: 'Pages read',
     keepOpen: 'Pages are read while Longhand is open. If you leave, it carries on next time.',
     safe: 'Nothing is lost while a page waits here.',
     openJournal: 'Open your journal',
