@@ -133,6 +133,8 @@ test('a batch over the daily limit', async ({ app, page }) => {
   await expect(app.getText('Add 120 pages')).toBeVisible();
   await captureScreen(page, 'review-long-offline');
   await app.pressButton('Add 120 pages');
+  await captureScreen(page, 'review-large-batch');
+  await app.pressButton('Add them to today');
   await captureScreen(page, 'review-saving');
   await expect(app.getText('90 could not be added')).toBeVisible({ timeout: 120_000 });
   await captureScreen(page, 'review-daily-limit');

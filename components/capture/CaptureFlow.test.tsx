@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { Linking } from 'react-native';
 import { enqueuePdf } from '@/services/imports/pdfQueue';
 import { backUpPhoto } from '@/services/imports/photoBackups';
+import { createJpeg } from '@/test/importFiles';
 import { pressButton, pressControl } from '@/test/jest/actions';
 import { createPhone, createSignedOutPhone, renderApp } from '@/test/jest/renderApp';
 
@@ -190,6 +191,40 @@ describe('Review', () => {
     await openReview(['Rain.'], `/add?date=${date}`);
 
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+  });
+});
+
+describe('saving ten pages with the default date', () => {
+  async function saveLargeBatch() {
+    const phone = await createPhone();
+    const { filePicker, temporaryFiles } = phone.dependencies;
+    await renderApp(phone, '/add');
+    await screen.findByText('Photo library');
+    phone.network.setIsOnline(false);
+    for (let index = 0; index < 10; index += 1) {
+      const uri = await temporaryFiles.createFile('page.jpg', await createJpeg(20 + index, 20));
+      filePicker.nextFiles.push({ name: 'page.jpg', uri });
+    }
+    await pressButton(/Photo library/);
+    await pressButton('Add 10 pages');
+  }
+
+  it('can use the dates on the pages', async () => {
+    await saveLargeBatch();
+
+    await pressButton('Use the dates on the pages');
+
+    expect(await screen.findByRole('progressbar', { name: 'Pages read' })).toHaveTextContent(
+      /0 of 10/,
+    );
+  });
+
+  it('can keep that date', async () => {
+    await saveLargeBatch();
+
+    await pressButton('Add them to today');
+
+    expect(await screen.findByText('10 pages today')).toBeOnTheScreen();
   });
 });
 

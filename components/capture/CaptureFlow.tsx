@@ -38,7 +38,7 @@ export function CaptureFlow(): ReactNode {
   const opening = useJournalMutation(async (_journal, getFiles: () => Promise<PickedFile[]>) =>
     batch.addFiles(await getFiles()),
   );
-  const saving = useJournalMutation(() => batch.saveDrafts(dateChoice));
+  const saving = useJournalMutation((_journal, choice: DateChoice) => batch.saveDrafts(choice));
   const { mutate: openFiles } = opening;
   const hasDrafts = drafts.length > 0;
   const savedCount = saving.data?.savedCount ?? 0;
@@ -74,6 +74,11 @@ export function CaptureFlow(): ReactNode {
   function changeDate(nextChoice: DateChoice): void {
     setDateChoice(nextChoice);
     setBackupDateChoice(journal, nextChoice).catch(crashReporter.reportError);
+  }
+
+  function saveDrafts(finalChoice: DateChoice): void {
+    changeDate(finalChoice);
+    saving.mutate(finalChoice);
   }
 
   function closeRejections(): void {
@@ -114,7 +119,7 @@ export function CaptureFlow(): ReactNode {
         progress={progress}
         dateChoice={dateChoice}
         onChangeDate={changeDate}
-        onSave={saving.mutate}
+        onSave={saveDrafts}
       />
     );
   }

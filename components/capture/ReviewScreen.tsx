@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { sizes, spacing } from '@/constants/theme';
+import { useToday } from '@/hooks/useToday';
 import { translate } from '@/locales';
 import type { BatchProgress, DraftBatch } from '@/services/imports/draftBatch';
 import { editDraft, moveDraft, type Draft } from '@/services/imports/drafts';
@@ -20,9 +21,12 @@ import { CropControls } from './CropControls';
 import { CropEditor } from './CropEditor';
 import { DateChoiceRow } from './DateChoiceRow';
 import { DraftStrip } from './DraftStrip';
+import { LARGE_BATCH_PAGE_COUNT, LargeBatchSheet } from './LargeBatchSheet';
 import { PageSourceList, type PageSource } from './PageSourceList';
 import { ReviewToolbar, type ReviewTool } from './ReviewToolbar';
 import { SplitSheet } from './SplitSheet';
+
+type Panel = ReviewTool | 'sources' | 'remove' | 'largeBatch';
 
 interface Props {
   batch: DraftBatch;
@@ -33,13 +37,14 @@ interface Props {
   dateChoice: DateChoice;
   onChangeDate: (dateChoice: DateChoice) => void;
   onOpenSource: (source: PageSource) => void;
-  onSave: () => void;
+  onSave: (dateChoice: DateChoice) => void;
 }
 
 export function ReviewScreen(props: Props): ReactNode {
-  const { batch, drafts, isBusy, progress, error } = props;
+  const { batch, drafts, isBusy, progress, error, dateChoice } = props;
+  const today = useToday();
   const [requestedIndex, selectIndex] = useState(0);
-  const [openPanel, setOpenPanel] = useState<ReviewTool | 'sources' | 'remove' | null>(null);
+  const [openPanel, setOpenPanel] = useState<Panel | null>(null);
   const selectedIndex = Math.min(requestedIndex, drafts.length - 1);
   const draft = drafts[selectedIndex];
   if (!draft) return null;
@@ -58,6 +63,11 @@ export function ReviewScreen(props: Props): ReactNode {
   const openSource = (source: PageSource): void => {
     closePanel();
     props.onOpenSource(source);
+  };
+  const requestSave = (): void => {
+    const hasDefaultDate = dateChoice.entryDate === today && !dateChoice.usesWrittenDates;
+    if (hasDefaultDate && drafts.length >= LARGE_BATCH_PAGE_COUNT) setOpenPanel('largeBatch');
+    else props.onSave(dateChoice);
   };
 
   const title = translate('capture.review.title', {
@@ -86,7 +96,7 @@ export function ReviewScreen(props: Props): ReactNode {
         {progress ? (
           <ProgressBar label={translate('capture.opening')} {...progress} />
         ) : (
-          <Button label={saveLabel} isLoading={isBusy} onPress={props.onSave} />
+          <Button label={saveLabel} isLoading={isBusy} onPress={requestSave} />
         )}
       </View>
     );
@@ -117,7 +127,7 @@ export function ReviewScreen(props: Props): ReactNode {
               onOpenTool={setOpenPanel}
             />
             <DateChoiceRow
-              dateChoice={props.dateChoice}
+              dateChoice={dateChoice}
               pageCount={drafts.length}
               onChange={props.onChangeDate}
             />
@@ -134,6 +144,16 @@ export function ReviewScreen(props: Props): ReactNode {
           selectedIndex={selectedIndex}
           lastIndex={drafts.length - 1}
           onMove={moveAndSelect}
+          onClose={closePanel}
+        />
+      )}
+      {openPanel === 'largeBatch' && (
+        <LargeBatchSheet
+          pageCount={drafts.length}
+          onAnswer={(usesWrittenDates) => {
+            closePanel();
+            props.onSave({ ...dateChoice, usesWrittenDates });
+          }}
           onClose={closePanel}
         />
       )}

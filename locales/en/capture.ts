@@ -88,6 +88,11 @@ export const capture = {
     writtenDates: 'Dated as written',
     writtenDatesDetail: 'We ask if a date is unclear',
   },
+  largeBatch: {
+    title: 'All %{count} pages from today?',
+    message: 'If this is an older notebook, each page can go to the day that is written on it.',
+    keepToday: 'Add them to today',
+  },
   remove: {
     action: 'Remove this page',
     title: 'Remove this page?',
