@@ -14,6 +14,16 @@ describe('createExcerpt', () => {
     expect(excerpt).toEqual({ prefix: '…we ', spanText: 'walked', suffix: ' by the…' });
   });
 
+  it('omits a full stop before the ellipsis', () => {
+    const excerpt = createExcerpt(
+      'It rained. Nobody came.',
+      { start: 0, end: 2 },
+      { prefixLength: 0, suffixLength: 12 },
+    );
+
+    expect(excerpt.suffix).toBe(' rained…');
+  });
+
   it('does not split a surrogate pair', () => {
     const excerpt = createExcerpt(
       '😀😀河😀😀',

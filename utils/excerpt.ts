@@ -26,7 +26,7 @@ export function createExcerpt(
 
   let suffix = text.slice(end, end + suffixLength);
   if (end + suffixLength < text.length)
-    suffix = `${suffix.replace(TRAILING_FRAGMENT_PATTERN, '')}…`;
+    suffix = `${suffix.replace(TRAILING_FRAGMENT_PATTERN, '').replace(/[.,]$/, '')}…`;
 
   return {
     prefix: collapseWhitespace(prefix),
