@@ -4,12 +4,12 @@ import { spacing } from '@/constants/theme';
 import { useJournalDates } from '@/hooks/useJournalDays';
 import { translate } from '@/locales';
 import { getMonth, getMonthRange, type IsoDate, type IsoMonth } from '@/utils/dates';
-import { formatDate } from '@/utils/formatDate';
 import { QueryResult } from '../ui/QueryResult';
 import { ListSkeleton, ScreenList } from '../ui/ScreenList';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { DayRow } from './DayRow';
+import { MonthHeading } from './MonthHeading';
 import { NoDaysCard } from './NoDaysCard';
 
 interface Props {
@@ -29,19 +29,17 @@ export function DayList({ month, header }: Props): ReactNode {
     if (needsNextBatch) void fetchNextPage();
   }, [needsNextBatch, fetchNextPage]);
 
-  function renderDate({ item: date, index }: ListRenderItemInfo<IsoDate>): ReactElement {
-    const startsMonth = getMonth(date) !== getMonth(dates[index - 1] ?? month);
-    const row = <DayRow date={date} />;
-    if (startsMonth) return <Section title={formatDate(date, 'monthYear')}>{row}</Section>;
-    return index === 0 ? <Section title={translate('journal.days')}>{row}</Section> : row;
-  }
+  const items = insertMonths(dates);
+  // `stickyHeaderIndices` counts `header` as index 0.
+  const monthIndices = items.flatMap((item, index) => (isMonth(item) ? [index + 1] : []));
 
   return (
     <ScreenList
-      data={dates}
-      keyExtractor={(date) => date}
-      renderItem={renderDate}
-      initialNumToRender={4}
+      data={items}
+      keyExtractor={(item) => item}
+      renderItem={renderItem}
+      stickyHeaderIndices={monthIndices}
+      initialNumToRender={5}
       onEndReached={() => setLastReachedDate(dates.at(-1))}
       ListHeaderComponent={header}
       ListEmptyComponent={
@@ -60,6 +58,19 @@ export function DayList({ month, header }: Props): ReactNode {
       }
     />
   );
+}
+
+/** Puts each month before the first of its dates. */
+function insertMonths(dates: IsoDate[]): (IsoDate | IsoMonth)[] {
+  return [...new Set(dates.flatMap((date) => [getMonth(date), date]))];
+}
+
+function isMonth(item: IsoDate | IsoMonth): boolean {
+  return item === getMonth(item);
+}
+
+function renderItem({ item }: ListRenderItemInfo<IsoDate | IsoMonth>): ReactElement {
+  return isMonth(item) ? <MonthHeading month={item} /> : <DayRow date={item} />;
 }
 
 const styles = StyleSheet.create({
