@@ -10,11 +10,11 @@ import type { HomeView } from '@/services/reflections/dayViews';
 import { CareCard } from '../help/CareCard';
 import { DayStatusCard } from '../mirror/DayStatusCard';
 import { MoodDots } from '../mirror/MoodDots';
+import { Shortcuts } from '../shell/Shortcuts';
 import { FadeInView } from '../ui/FadeInView';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { MirrorCard } from './MirrorCard';
-import { Shortcuts } from './Shortcuts';
 import { TodayPagesRow } from './TodayPagesRow';
 
 export function HomeContent({ view }: { view: HomeView }): ReactNode {
@@ -53,7 +53,7 @@ export function HomeContent({ view }: { view: HomeView }): ReactNode {
         </Text>
         <MoodDots days={view.recentDays} datesWithPages={view.datesWithPages} />
       </View>
-      <Shortcuts />
+      <Shortcuts routeNames={['week', 'month', 'journal']} />
       {today.status === 'empty' && !hasSource && (
         <ListRow
           icon="tablet-portrait-outline"

@@ -6,7 +6,9 @@ import type { DayView } from '@/services/reflections/dayViews';
 import { formatIsoDate, type IsoDate } from '@/utils/dates';
 import { formatDateWithOptionalYear, formatTime } from '@/utils/formatDate';
 import { CareCard } from '../help/CareCard';
+import { Shortcuts } from '../shell/Shortcuts';
 import { Notice } from '../ui/Notice';
+import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { DayPages } from './DayPages';
 import { DayStatusCard } from './DayStatusCard';
@@ -45,6 +47,11 @@ export function DayContent({ day }: { day: DayView }): ReactNode {
         <Text variant="caption" color="textTertiary">
           {describeGenerationTime(new Date(mirror.generatedAt), today)}
         </Text>
+      )}
+      {pages.length > 0 && (
+        <Section title={translate('mirror.reports')}>
+          <Shortcuts routeNames={['week', 'month']} date={period.id} />
+        </Section>
       )}
     </>
   );

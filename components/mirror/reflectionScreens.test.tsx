@@ -67,6 +67,14 @@ describe('Daily Mirror', () => {
     await expectText('What we read');
   });
 
+  it('leads to the month of its day', async () => {
+    await renderJournal({ '1998-01-22': 'Walked to the river.' }, '/day/1998-01-22');
+
+    await pressText('Month');
+
+    await expectText('January 1998');
+  });
+
   it('numbers a quote by the order of all pages, including a blank one', async () => {
     const phone = await createPhone();
     await phone.addPage('Blank', {}, { text: '' });

@@ -16,6 +16,7 @@ export const mirror = {
   energySummary: 'Energy: %{name}, %{score}',
   energyLevels: { spent: 'Spent', low: 'Low', steady: 'Steady', lively: 'Lively', full: 'Full' },
   pages: 'Pages',
+  reports: 'Around this day',
   pageUnread: 'Not read yet',
   pageFailed: 'Not read',
   openPage: 'Open the page',
