@@ -47,9 +47,9 @@ export function PeriodPager({
   );
 }
 
-/** A no-break space makes "Wednesday 6 January" wrap before the number, not after it. */
+/** A no-break space keeps "6 January" or "January 6" on one line. */
 function joinDayToMonth(title: string): string {
-  return title.replace(/(\d) /g, '$1\u00A0');
+  return title.replace(/(\d) /g, '$1\u00A0').replace(/ (\d\d?(?:,|$))/, '\u00A0$1');
 }
 
 const styles = StyleSheet.create({
