@@ -70,6 +70,45 @@ test('camera', async ({ app, context, page }) => {
   await captureScreen(page, 'home-reading');
 });
 
+test('a camera photo that does not decrypt', async ({ app, context, page }) => {
+  await context.grantPermissions(['camera']);
+  await app.launchSignedIn({ path: '/add' });
+  await app.pressButton('I understand');
+  await app.pressButton(/Photograph your pages/);
+  await app.pressButton('Take photo');
+  await expect(app.getText('Review')).toBeVisible();
+
+  await page.addInitScript(() => (crypto.subtle.decrypt = () => Promise.reject(new Error())));
+  await page.reload();
+  await expect(app.getText('A photo did not open')).toBeVisible();
+  await captureScreen(page, 'add-unreadable-photo');
+});
+
+test('a notebook that is being read', async ({ app, devApi, page }) => {
+  await app.launchSignedIn({ path: '/add' });
+  await app.pressButton('I understand');
+  await app.setIsOnline(false);
+  const files = Array.from({ length: 10 }, async (_, index) => ({
+    name: `IMG_${2000 + index}.jpg`,
+    content: await devApi.drawSamplePage(`${index + 1} May 1998\n${'Rain. '.repeat(index + 1)}`, {
+      writtenDate: { year: 1998, month: 5, day: index + 1 },
+    }),
+  }));
+  await app.pickFiles(/Photo library/, await Promise.all(files));
+  await app.pressButton('Add 10 pages');
+  await app.pressButton('Use the dates on the pages');
+  await expect(app.getText('Pages read')).toBeVisible();
+
+  let requestCount = 0;
+  await page.route(/\/process/, async (route) => {
+    requestCount += 1;
+    if (requestCount <= 2) await route.continue();
+  });
+  await app.setIsOnline(true);
+  await expect(app.getText('2 of 10')).toBeVisible();
+  await captureScreen(page, 'pending-notebook');
+});
+
 test('camera that does not start', async ({ app, context, page }) => {
   await context.grantPermissions(['camera']);
   await app.launchSignedIn({ path: '/add' });

@@ -47,6 +47,10 @@ test('a page and its actions', async ({ app, page }) => {
   await app.pressButton('Back');
   await captureScreen(page, 'page-edit-discard');
   await app.pressButton('Keep editing');
+  await page.goto(page.url().replace('/edit', ''));
+  await expect(app.getText('Finish your unsaved edit')).toBeVisible();
+  await captureScreen(page, 'page-unsaved-edit');
+  await app.pressButton('Finish your unsaved edit');
   await page.getByLabel('Text of the page').fill('Walked to the river.');
   await app.pressButton('Save');
 
