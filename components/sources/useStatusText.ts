@@ -23,10 +23,11 @@ export function useStatusText(source: SourceView): StatusText & { lastSyncText: 
     const summary = translate(`sources.status.${source.status}`);
     return { summary, isProblem: source.status === 'unreadable', lastSyncText: null };
   }
-  const lastSyncText = source.lastSync && describeLastSync(source.lastSync.finishedAt, currentTime);
+  const time = source.lastSync && formatRelativeTime(source.lastSync.finishedAt, currentTime);
+  const lastSyncText = time && translate('sources.status.lastSynced', { time });
+  const idleText = translate(`sources.status.${time ? 'synced' : 'neverSynced'}`, { time });
   const problem = describeProblem(source);
-  const summary =
-    problem ?? describeActivity(source) ?? lastSyncText ?? translate('sources.status.neverSynced');
+  const summary = problem ?? describeActivity(source) ?? idleText;
   return { summary, isProblem: problem !== null, lastSyncText };
 }
 
@@ -48,10 +49,10 @@ function describeActivity({ notebooks, isSyncing, progress }: ConnectedSource): 
     : translate('sources.status.syncing');
 }
 
-function describeLastSync(finishedAt: string, currentTime: Date): string {
+function formatRelativeTime(finishedAt: string, currentTime: Date): string {
   if (differenceInMinutes(currentTime, finishedAt) < 1) {
-    return translate('sources.status.syncedJustNow');
+    return translate('sources.status.justNow');
   }
   const distance = formatDistanceStrict(finishedAt, currentTime, { roundingMethod: 'floor' });
-  return translate('sources.status.synced', { distance });
+  return translate('sources.status.timeAgo', { distance });
 }
