@@ -10,10 +10,11 @@ const UNTRANSPILED_PACKAGES = [
   'uuid',
 ];
 
-function createProject(platform) {
+function createProject(displayName, platform, directories) {
   return {
+    displayName,
     preset: `jest-expo/${platform}`,
-    testMatch: ['**/*.test.tsx'],
+    testMatch: [`<rootDir>/${directories}/**/*.test.tsx`],
     testEnvironment: '<rootDir>/test/jest/environment.ts',
     resolver: 'react-native-worklets/jest/resolver',
     // `renderRouter` installs fake timers, and Node's `clearImmediate` hangs on a fake handle.
@@ -31,7 +32,11 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: ['ios', 'android'].map(createProject),
+  projects: [
+    createProject('android', 'android', '*'),
+    createProject('ios-adapters', 'ios', '!(components)'),
+    createProject('ios-screens', 'ios', 'components'),
+  ],
   maxWorkers: 1,
   testTimeout: 180_000,
 };
