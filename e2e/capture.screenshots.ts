@@ -1,4 +1,5 @@
 import { createJpeg, createPdf } from '@/test/importFiles';
+import { openCamera } from './support/camera';
 import { captureScreen } from './support/captureScreen';
 import { expect, test } from './support/fixtures';
 
@@ -49,11 +50,8 @@ test('add page when read-only', async ({ app, page }) => {
   await captureScreen(page, 'add-read-only');
 });
 
-test('camera', async ({ app, context, page }) => {
-  await context.grantPermissions(['camera']);
-  await app.launchSignedIn({ path: '/add' });
-  await app.pressButton('I understand');
-  await app.pressButton(/Photograph your pages/);
+test('camera', async ({ app, page }) => {
+  await openCamera(app);
   await captureScreen(page, 'add-camera');
   await app.pressButton('Turn the torch on');
   await app.pressButton('Take photo');
@@ -70,11 +68,8 @@ test('camera', async ({ app, context, page }) => {
   await captureScreen(page, 'home-reading');
 });
 
-test('a camera photo that does not decrypt', async ({ app, context, page }) => {
-  await context.grantPermissions(['camera']);
-  await app.launchSignedIn({ path: '/add' });
-  await app.pressButton('I understand');
-  await app.pressButton(/Photograph your pages/);
+test('a camera photo that does not decrypt', async ({ app, page }) => {
+  await openCamera(app);
   await app.pressButton('Take photo');
   await expect(app.getText('Review')).toBeVisible();
 

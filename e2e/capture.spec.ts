@@ -1,5 +1,6 @@
 import { createJpeg, createPdf, drawMarkedImage, inspectStoredImages } from '@/test/importFiles';
 import { expectAccessible } from './support/accessibility';
+import { openCamera } from './support/camera';
 import { expect, test } from './support/fixtures';
 
 /** Waits until `phone`, a second device, has downloaded `pageCount` pages, and inspects them. */
@@ -20,17 +21,6 @@ function pickPhotos(app, ...photos) {
     /Photo library/,
     photos.map((content, index) => ({ name: `page-${index + 1}.jpg`, content })),
   );
-}
-
-async function openCamera(app) {
-  await app.page.context().grantPermissions(['camera']);
-  const phone = await app.launchSignedIn({ path: '/add' });
-  await app.pressButton('I understand');
-  await app.pressButton(/Photograph your pages/);
-  await app.page.waitForFunction(
-    () => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA,
-  );
-  return phone;
 }
 
 test('a photo goes from queued to done, and its mirror links to the page', async ({

@@ -19,6 +19,8 @@ export function MonthHeading({ month }: { month: IsoMonth }): ReactNode {
 const styles = StyleSheet.create({
   heading: {
     alignSelf: 'center',
+    alignItems: 'center',
+    minWidth: 180,
     marginTop: spacing.sm,
     marginBottom: 12,
     paddingHorizontal: spacing.md,
