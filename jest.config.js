@@ -34,8 +34,8 @@ function createProject(displayName, platform, directories) {
 module.exports = {
   projects: [
     createProject('android', 'android', '*'),
-    createProject('ios-adapters', 'ios', '!(components)'),
-    createProject('ios-screens', 'ios', 'components'),
+    createProject('ios-adapters', 'ios', 'services'),
+    createProject('ios-screens', 'ios', '!(services)'),
   ],
   maxWorkers: 1,
   testTimeout: 180_000,
