@@ -30,6 +30,7 @@ export const mirror = {
   emptyDay: {
     title: 'No pages on this day',
     message: 'If you wrote something that day, you can still add it.',
+    trialMessage: 'Start your free trial to add your first page.',
     readOnlyMessage: 'Your journal stays yours to read. Adding pages needs a subscription.',
   },
   futureDay: { title: 'This day is still ahead', message: 'Its page is blank for now.' },
