@@ -9,11 +9,14 @@ async function renderJpeg(content: Uint8Array, { rotation, crop, maxEdgePixels }
   const image = sharp(content, { autoOrient: true });
   const rotatedSize = rotateSize((await image.metadata()).autoOrient, rotation);
   const { originX, originY, width, height } = convertCropToPixels(crop, rotatedSize);
+  image.rotate(rotation);
+  // `extract` disables the reduced decoding that makes a thumbnail fast.
+  if (width < rotatedSize.width || height < rotatedSize.height) {
+    image.extract({ left: originX, top: originY, width, height });
+  }
   return image
-    .rotate(rotation)
-    .extract({ left: originX, top: originY, width, height })
     .resize(maxEdgePixels, maxEdgePixels, { fit: 'inside', withoutEnlargement: true })
-    .jpeg()
+    .jpeg({ optimizeCoding: false })
     .toBuffer();
 }
 

@@ -62,16 +62,20 @@ export const DEFAULT_ENERGY = 3;
 export const CRISIS_WORDS =
   'want to die, end my life, kill myself, hurt myself, suicide, nicht mehr leben';
 
+const patternByWordList = new Map<string, RegExp>();
+
 /** Returns each occurrence of an entry of the comma-separated `wordList`, as `text` spells it. */
 export function findMatches(text: string, wordList: string): string[] {
+  const pattern = patternByWordList.get(wordList) ?? compilePattern(wordList);
+  patternByWordList.set(wordList, pattern);
+  return text.match(pattern) ?? [];
+}
+
+function compilePattern(wordList: string): RegExp {
   const alternatives = wordList.split(', ').join('|');
-  return (
-    text.match(
-      new RegExp(
-        String.raw`(?<![\p{L}\p{N}\p{M}'’])(?:${alternatives})(?![\p{L}\p{N}\p{M}'’])`,
-        'giu',
-      ),
-    ) ?? []
+  return new RegExp(
+    String.raw`(?<![\p{L}\p{N}\p{M}'’])(?:${alternatives})(?![\p{L}\p{N}\p{M}'’])`,
+    'giu',
   );
 }
 
