@@ -39,6 +39,8 @@ export function DayList({ month, header }: Props): ReactNode {
       keyExtractor={(item) => item}
       renderItem={renderItem}
       stickyHeaderIndices={monthIndices}
+      // Android crashes when sticky headers appear in a list that clips its subviews.
+      removeClippedSubviews={false}
       initialNumToRender={5}
       onEndReached={() => setLastReachedDate(dates.at(-1))}
       ListHeaderComponent={header}
