@@ -21,6 +21,12 @@ describe('resolveBatchDate', () => {
       '2021-05-05',
       '2020-05-07',
     ],
+    [
+      'corrects the previous year on a second page of the day',
+      [2020, 1, 2],
+      '2021-01-02',
+      '2021-01-02',
+    ],
     ['allows a page that is slightly out of order', [null, 12, 28], '2021-01-02', '2020-12-28'],
     ['accepts 29 February in a leap year', [null, 2, 29], '2024-02-27', '2024-02-29'],
     ['does not skip a year to reach 29 February', [null, 2, 29], '2023-02-27', null],

@@ -55,5 +55,5 @@ export function resolveBatchDate(
 
 function isSoonAfter(date: IsoDate | null, previousDate: IsoDate | null): boolean {
   if (date === null || previousDate === null) return false;
-  return date > previousDate && date <= shiftDate(previousDate, MAX_NEW_YEAR_GAP_DAY_COUNT);
+  return date >= previousDate && date <= shiftDate(previousDate, MAX_NEW_YEAR_GAP_DAY_COUNT);
 }
