@@ -33,7 +33,7 @@ export async function drawPage(text: string): Promise<Buffer> {
 
   return sharp({ create: { width: PAGE_WIDTH, height, channels: 3, background: PAPER_COLOR } })
     .composite([{ input: drawRule(lineHeight), tile: true, gravity: 'northwest' }, handwriting])
-    .jpeg()
+    .jpeg({ optimizeCoding: false })
     .toBuffer();
 }
 

@@ -48,7 +48,7 @@ function computeSignature(image: Buffer): Promise<Buffer> {
     .autoOrient()
     .flatten({ background: 'white' })
     .resize(SIGNATURE_EDGE_PIXELS, SIGNATURE_EDGE_PIXELS, { fit: 'fill', fastShrinkOnLoad: false })
-    .grayscale()
+    .toColorspace('b-w')
     .raw()
     .toBuffer();
 }

@@ -12,7 +12,8 @@ const MAX_BLANK_CONTRAST = 6;
 export async function isBlankImage(jpeg: Buffer): Promise<boolean> {
   const { data: levels, info } = await sharp(jpeg)
     .resize(SAMPLE_EDGE_PIXELS, SAMPLE_EDGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
-    .grayscale()
+    // Unlike `grayscale`, this converts after the resize, which takes half the time.
+    .toColorspace('b-w')
     .raw()
     .toBuffer({ resolveWithObject: true });
 
