@@ -12,9 +12,10 @@ import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { DayPages } from './DayPages';
 import { DayStatusCard } from './DayStatusCard';
+import { describeDayStatus } from './describeDayStatus';
 import { Disclaimer } from './Disclaimer';
 import { MirrorSections } from './MirrorSections';
-import { describeFailure, isInProgress } from './mirrorText';
+import { isInProgress } from './mirrorText';
 import { PeriodPager } from './PeriodPager';
 import { hasStatusAction, StatusAction } from './StatusAction';
 
@@ -64,7 +65,7 @@ function StaleMirrorNotice({ day: { status, period, job } }: { day: DayView }): 
     <Notice
       icon="time-outline"
       title={translate('mirror.outdated')}
-      message={translate(`mirror.statuses.${status}.message`, { cause: describeFailure(job) })}
+      message={describeDayStatus(status, job)}
     >
       {hasStatusAction(status) && <StatusAction status={status} period={period} />}
     </Notice>

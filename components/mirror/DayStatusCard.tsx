@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MIRROR_DEADLINE_HOUR } from '@/constants/limits';
 import { spacing } from '@/constants/theme';
 import { translate } from '@/locales';
 import type { DayState } from '@/services/reflections/dayState';
-import { formatTimeOfDay } from '@/utils/formatDate';
 import { ProsePlaceholder } from '../statements/ProsePlaceholder';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { describeDayStatus } from './describeDayStatus';
 import { EmptyDayCard } from './EmptyDayCard';
-import { describeFailure, isInProgress } from './mirrorText';
+import { isInProgress } from './mirrorText';
 import { StatusAction } from './StatusAction';
 
 /** Every state of a day with pages has this height, so nothing moves when its mirror arrives. */
@@ -48,12 +47,7 @@ export function DayStatusCard({ day, label }: Props): ReactNode {
       </View>
       <View accessible aria-live="polite" style={styles.texts}>
         <Text variant="heading">{translate(`mirror.statuses.${status}.title`)}</Text>
-        <Text color="textSecondary">
-          {translate(`mirror.statuses.${status}.message`, {
-            cause: describeFailure(job),
-            time: formatTimeOfDay(MIRROR_DEADLINE_HOUR, 0, 'wholeHour'),
-          })}
-        </Text>
+        <Text color="textSecondary">{describeDayStatus(status, job)}</Text>
       </View>
       {isInProgress(status) && <ProsePlaceholder />}
       <StatusAction status={status} period={period} />
