@@ -75,3 +75,10 @@ test('home with a mirror', async ({ app, devApi, page }) => {
   await expect(app.getText('This mirror will not open')).toBeVisible();
   await captureScreen(page, 'home-unreadable');
 });
+
+test('Home before the trial', async ({ app, page }) => {
+  await app.launchSignedIn({ status: 'none' });
+  await app.pressButton('Not now');
+  await expect(app.getText(/Start your free trial/)).toBeVisible();
+  await captureScreen(page, 'home-new');
+});
